@@ -1,0 +1,19 @@
+import type { Migration } from 'kysely';
+import * as accounts from '@/server/accounts/tables';
+import * as catalogue from '@/server/catalogue/tables';
+import * as jobs from '@/server/jobs/tables';
+import * as library from '@/server/library/tables';
+import * as media from '@/server/media/tables';
+import * as relations from '@/server/relations/tables';
+import * as serverFacts from './server-facts';
+
+/** Applied in the order of their names. A released migration never changes: add another. */
+export const MIGRATIONS: Record<string, Migration> = {
+  '001-server-facts': serverFacts,
+  '002-jobs': jobs,
+  '003-accounts': accounts,
+  '004-catalogue': catalogue,
+  '005-media': media,
+  '006-library': library,
+  '007-relations': relations,
+};

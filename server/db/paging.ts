@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import type { Paged } from '@/types/common';
+import { RefusalError } from '@/types/refusal';
+
+/** Where a page ended: its last row's sort value, then its id to break ties. */
+export type Cursor = [sortValue: number, id: string];
+
+const cursorSchema = z.tuple([z.coerce.number().int(), z.string().regex(/^[\w-]*$/)]);
+
+export function readCursor(cursor: string | undefined): Cursor | undefined {
+  if (cursor === undefined) return undefined;
+  const parsed = cursorSchema.safeParse(cursor.split('~'));
+  if (!parsed.success) throw new RefusalError('invalid', 'That cursor is not one of ours.', 'cursor');
+  return parsed.data;
+}
+
+/** `rows` come from a query limited to `size + 1`; the extra row shows that there is more. */
+export function toPage<Row, Item>(
+  rows: Row[],
+  size: number,
+  cursorOf: (row: Row) => Cursor,
+  toItem: (row: Row) => Item,
+): Paged<Item> {
+  const last = rows.length > size ? rows[size - 1] : undefined;
+  return { items: rows.slice(0, size).map(toItem), nextCursor: last && cursorOf(last).join('~') };
+}

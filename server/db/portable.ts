@@ -1,0 +1,30 @@
+import { PostgresAdapter, type Compilable, type SelectQueryBuilder } from 'kysely';
+import type { Db, Tables } from './schema';
+
+export function isPostgres(db: Db): boolean {
+  return db.getExecutor().adapter instanceof PostgresAdapter;
+}
+
+/** Holds the selected rows until commit. A SQLite transaction is already the only writer. */
+export function locked<Table extends keyof Tables, Row>(
+  db: Db,
+  query: SelectQueryBuilder<Tables, Table, Row>,
+): SelectQueryBuilder<Tables, Table, Row> {
+  return isPostgres(db) ? query.forNoKeyUpdate() : query;
+}
+
+export function isUniqueViolation(error: unknown): boolean {
+  const code = (error as { code?: string } | null)?.code ?? '';
+  return ['23505', 'SQLITE_CONSTRAINT_UNIQUE', 'SQLITE_CONSTRAINT_PRIMARYKEY'].includes(code);
+}
+
+/** Compiles a hot query once. Callers pass its values in the order that they appear in the SQL. */
+export function precompiled<Row>(query: Compilable<Row>): (db: Db, ...values: unknown[]) => Promise<Row[]> {
+  const compiled = query.compile();
+  return async (db, ...parameters) => (await db.executeQuery<Row>({ ...compiled, parameters })).rows;
+}
+
+/** Splits work so that one statement stays within both databases' limits on values. */
+export function* inChunks<Item>(items: readonly Item[], size = 500): Generator<Item[]> {
+  for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
+}

@@ -1,0 +1,31 @@
+import type { Command } from 'commander';
+import type { Audio } from '@/types/common';
+import type { CommandRunner } from './cli/command-runner';
+import type { ServerContext } from './context';
+import type { Trx } from './db/schema';
+import type { Router } from './http/router';
+import type { AnyJob } from './jobs/job';
+import type { SocketRouter } from './realtime/socket-router';
+
+/** Episodes of one title that became playable together in one audio. */
+export interface Publication {
+  titleId: string;
+  audio: Audio;
+  episodes: { id: string; number: number }[];
+}
+
+/** What one feature folder adds to the server, and the moments it wants to hear about. */
+export interface Feature {
+  routes?(router: Router, context: ServerContext): void;
+  sockets?(router: SocketRouter, context: ServerContext): void;
+  jobs?: AnyJob[];
+  commands?(program: Command, run: CommandRunner): void;
+  /** Runs once on a new database, in the order of server/features.ts. */
+  addDemo?(context: ServerContext): Promise<void>;
+  /** Runs inside the transaction that makes the episodes playable. */
+  onPublished?(context: ServerContext, trx: Trx, publication: Publication): Promise<void>;
+  /** Runs after a block or an unfriending has been committed. */
+  onFriendshipEnded?(context: ServerContext, userId: string, otherId: string): Promise<void>;
+  /** Removes what deleting the user's row would not, such as files. May run more than once. */
+  eraseUser?(context: ServerContext, userId: string): Promise<void>;
+}

@@ -1,0 +1,9 @@
+import { accountsFeature } from './accounts/feature';
+import type { Feature } from './feature';
+import { storageFeature } from './storage/feature';
+
+// prettier-ignore
+export const FEATURES: Feature[] = [
+  accountsFeature,
+  storageFeature,
+];

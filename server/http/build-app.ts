@@ -1,0 +1,60 @@
+import cors from '@fastify/cors';
+import multipart from '@fastify/multipart';
+import fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import type { ServerContext } from '@/server/context';
+import { SERVER_TIME_HEADER, type Endpoint } from '@/types/endpoint';
+import { healthEndpoint } from '@/types/health';
+import { REFUSAL_STATUS } from '@/types/refusal';
+import { describeApi, openApiEndpoint } from './openapi';
+import { createRouter } from './router';
+import { toRefusal } from './to-refusal';
+import { serveWebApp } from './web-app';
+
+const MAX_JSON_BYTES = 256 * 1024;
+
+function trustedProxies(setting: string | undefined): boolean | string {
+  if (setting === undefined || ['0', 'false'].includes(setting)) return false;
+  // "true" would also believe addresses that a caller wrote into the header itself.
+  return ['1', 'true'].includes(setting) ? 'loopback,linklocal,uniquelocal' : setting;
+}
+
+export async function buildApp(context: ServerContext): Promise<{ app: FastifyInstance; endpoints: Endpoint[] }> {
+  const app = fastify({
+    bodyLimit: MAX_JSON_BYTES,
+    trustProxy: trustedProxies(context.config.TRUST_PROXY),
+    routerOptions: { maxParamLength: 300 },
+  });
+  // Fastify's own logger stays off: it would print signed URLs.
+  const log: FastifyBaseLogger = context.log;
+  app.addHook('onSend', (request, reply, _payload, done) => {
+    reply.header(SERVER_TIME_HEADER, context.now()).header('x-content-type-options', 'nosniff');
+    log.debug({ method: request.method, route: request.routeOptions.url, status: reply.statusCode }, 'Answered');
+    done();
+  });
+  app.setErrorHandler((error, _request, reply) => {
+    const refusal = toRefusal(error, context.log);
+    return reply.code(REFUSAL_STATUS[refusal.code]).type('application/json').send(refusal);
+  });
+  // Clients often send a JSON content type with no body; that is not an error.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, undefined) : parseJson(request, body, done),
+  );
+  // Any origin may call: there are no cookies, so a foreign page has no token to send.
+  await app.register(cors, {
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: [SERVER_TIME_HEADER, 'etag', 'content-range'],
+  });
+  await app.register(multipart);
+
+  const router = createRouter(app, context);
+  router.handle(healthEndpoint, async () => {
+    await context.db.selectFrom('serverFacts').select('name').limit(1).execute();
+    return { ok: true as const };
+  });
+  let apiDocument: Record<string, unknown> | undefined;
+  router.handle(openApiEndpoint, async () => (apiDocument ??= describeApi(router.endpoints)));
+  for (const feature of context.features) feature.routes?.(router, context);
+  await serveWebApp(app, context.config.WEB_DIR);
+  return { app, endpoints: router.endpoints };
+}

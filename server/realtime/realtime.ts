@@ -1,0 +1,27 @@
+import { Server } from 'socket.io';
+import type { ServerEvent } from '@/types/socket-event';
+
+export const userRoom = (userId: string): string => `user:${userId}`;
+export const sessionRoom = (sessionId: string): string => `session:${sessionId}`;
+
+/** Send only after the commit. An admin command has no sockets, so it queues a job that sends. */
+export interface Realtime {
+  io: Server;
+  toUsers<Payload>(userIds: string | string[], event: ServerEvent<Payload>, payload: Payload): void;
+  toRooms<Payload>(rooms: string | string[], event: ServerEvent<Payload>, payload: Payload): void;
+  toEveryone<Payload>(event: ServerEvent<Payload>, payload: Payload): void;
+}
+
+export function createRealtime(): Realtime {
+  const io = new Server({ serveClient: false, maxHttpBufferSize: 128 * 1024, cors: { origin: '*' } });
+  const toRooms: Realtime['toRooms'] = (rooms, event, payload) => {
+    // Socket.IO reads an empty list of rooms as "everyone".
+    if (rooms.length > 0) io.to(rooms).emit(event.name, payload);
+  };
+  return {
+    io,
+    toRooms,
+    toUsers: (userIds, event, payload) => toRooms([userIds].flat().map(userRoom), event, payload),
+    toEveryone: (event, payload) => void io.emit(event.name, payload),
+  };
+}

@@ -1,0 +1,48 @@
+import { sql, type Expression, type SqlBool } from 'kysely';
+import type { Db } from '@/server/db/schema';
+import { RefusalError } from '@/types/refusal';
+
+// The one answer to "may A see or reach B?", for HTTP and sockets alike.
+
+export function orderedPair(userId: string, otherId: string): { userA: string; userB: string } {
+  return userId < otherId ? { userA: userId, userB: otherId } : { userA: otherId, userB: userId };
+}
+
+/** A condition for any list: the user in `userColumn` still exists, and neither has blocked the other. */
+export function visibleTo(viewerId: string, userColumn: string): Expression<SqlBool> {
+  const other = sql.ref(userColumn);
+  return sql<SqlBool>`(
+    not exists (select 1 from "blocks" "own" where "own"."blockerId" = ${viewerId} and "own"."blockedId" = ${other})
+    and not exists (select 1 from "blocks" "their" where "their"."blockerId" = ${other} and "their"."blockedId" = ${viewerId})
+    and not exists (select 1 from "users" "gone" where "gone"."id" = ${other} and "gone"."state" = 'deleted')
+  )`;
+}
+
+export async function canSee(db: Db, viewerId: string, otherId: string): Promise<boolean> {
+  const query = db.selectFrom('users').select('id').where('id', '=', otherId).where(visibleTo(viewerId, 'users.id'));
+  return (await query.executeTakeFirst()) !== undefined;
+}
+
+/** Accepted friends who may be messaged, called or invited. */
+export async function friendIdsOf(db: Db, userId: string): Promise<string[]> {
+  const side = (own: 'userA' | 'userB', other: 'userA' | 'userB') =>
+    db
+      .selectFrom('friendships')
+      .select((eb) => eb.ref(other).as('id'))
+      .where(own, '=', userId)
+      .where('state', '=', 'accepted')
+      .where(visibleTo(userId, `friendships.${other}`));
+  const rows = await side('userA', 'userB').unionAll(side('userB', 'userA')).execute();
+  return rows.map(({ id }) => id);
+}
+
+/** The refusal is the same for a stranger and a block, so that it does not reveal the block. */
+export async function requireFriends(db: Db, userId: string, otherId: string): Promise<void> {
+  const friendship = await db
+    .selectFrom('friendships')
+    .select('state')
+    .where((eb) => eb.and({ ...orderedPair(userId, otherId), state: 'accepted' as const }))
+    .where(visibleTo(userId, userId < otherId ? 'friendships.userB' : 'friendships.userA'))
+    .executeTakeFirst();
+  if (!friendship) throw new RefusalError('forbidden', 'You can only do that with a friend.');
+}

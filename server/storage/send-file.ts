@@ -1,0 +1,36 @@
+import { open } from 'node:fs/promises';
+import { extname } from 'node:path';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import parseRange from 'range-parser';
+import { notFound } from '@/types/refusal';
+
+const READ_BUFFER_BYTES = 512 * 1024;
+const CONTENT_TYPES: Record<string, string> = {
+  '.m3u8': 'application/vnd.apple.mpegurl',
+  '.mp4': 'video/mp4',
+  '.m4a': 'audio/mp4',
+  '.vtt': 'text/vtt; charset=utf-8',
+  '.webp': 'image/webp',
+  '.jpg': 'image/jpeg',
+  '.json': 'application/json',
+};
+
+/** Sends a file with ETag, Range and If-Range. */
+export async function sendFile(request: FastifyRequest, reply: FastifyReply, path: string, cacheControl: string): Promise<FastifyReply> {
+  const type = CONTENT_TYPES[extname(path)] ?? notFound('file');
+  const file = await open(path).catch((error) => (error.code === 'ENOENT' ? notFound('file') : Promise.reject(error)));
+  const { size, mtimeMs } = await file.stat();
+  const etag = `"${size.toString(36)}-${Math.floor(mtimeMs).toString(36)}"`;
+  reply.type(type).header('etag', etag).header("accept-ranges", "bytes").header("cache-control", cacheControl);
+
+  const { range, 'if-range': ifRange = etag, 'if-none-match': ifNoneMatch } = request.headers;
+  const ranges = range && ifRange === etag ? parseRange(size, range, { combine: true }) : undefined;
+  if (ifNoneMatch === etag || ranges === -1) {
+    await file.close();
+    return ifNoneMatch === etag ? reply.code(304).send() : reply.code(416).header('content-range', `bytes */${size}`).send();
+  }
+  const part = Array.isArray(ranges) && ranges.length === 1 ? ranges[0] : undefined;
+  if (part) reply.code(206).header('content-range', `bytes ${part.start}-${part.end}/${size}`);
+  reply.header('content-length', part ? part.end - part.start + 1 : size);
+  return reply.send(file.createReadStream({ ...part, highWaterMark: READ_BUFFER_BYTES }));
+}

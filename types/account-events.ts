@@ -1,0 +1,4 @@
+import { accountSchema } from './accounts';
+import { serverEvent } from './socket-event';
+
+export const accountChanged = serverEvent('account:changed', accountSchema);
