@@ -15,7 +15,12 @@ export function localDate(epochMs: number, timeZone: string): string {
   const zoneKey = timeZone.toLowerCase();
   let format = dayFormats.get(zoneKey);
   if (!format) {
-    format = new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
+    format = new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    });
     dayFormats.set(zoneKey, format);
   }
   const [month, day, year] = format.format(epochMs).split('/');

@@ -32,7 +32,8 @@ export async function openContext(
   features: Feature[],
   now: () => number = Date.now,
 ): Promise<ServerContext> {
-  for (const folder of [config.DATA_DIR, config.MEDIA_DIR]) mkdirSync(folder, { recursive: true, mode: 0o700 });
+  for (const folder of [config.DATA_DIR, config.MEDIA_DIR])
+    mkdirSync(folder, { recursive: true, mode: 0o700 });
   const log = pino({ level: config.LOG_LEVEL });
   const db = await connectDatabase(config, log);
   try {
@@ -61,7 +62,9 @@ export async function openContext(
 }
 
 /** Gives each server its own copy of in-memory state, such as an index or a prepared query. */
-export function perContext<State>(create: (context: ServerContext) => State): (context: ServerContext) => State {
+export function perContext<State>(
+  create: (context: ServerContext) => State,
+): (context: ServerContext) => State {
   const states = new WeakMap<ServerContext, State>();
   return (context) => {
     if (!states.has(context)) states.set(context, create(context));

@@ -44,7 +44,10 @@ export const preferencesSchema = z.object({
   quality: qualitySchema,
   /** A track's `lang`, `off`, or null until the viewer chooses. */
   subtitleLang: textSchema(40).nullable(),
-  genres: z.array(textSchema(60).min(1)).min(MINIMUM_GENRES, `Pick at least ${MINIMUM_GENRES} genres.`).max(100),
+  genres: z
+    .array(textSchema(60).min(1))
+    .min(MINIMUM_GENRES, `Pick at least ${MINIMUM_GENRES} genres.`)
+    .max(100),
   episodeAlerts: z.boolean(),
   chatAlerts: z.boolean(),
 });

@@ -35,7 +35,10 @@ export async function sendMagicLink(context: ServerContext, email: string): Prom
   await context.rateLimits.spend('magicLink', email);
   const token = randomBytes(32).toString('base64url');
   const expiresAt = context.now() + LINK_LIFETIME_MINUTES * MINUTE_MS;
-  await db.insertInto('magicLinks').values({ tokenHash: hashOf(token), email, expiresAt }).execute();
+  await db
+    .insertInto('magicLinks')
+    .values({ tokenHash: hashOf(token), email, expiresAt })
+    .execute();
   if (!config.SMTP_URL) {
     console.log(`Sign-in link for ${email}: ${publicUrlOf(config)}/magic?token=${token}`);
     return 'console';
@@ -65,7 +68,10 @@ export async function redeemMagicLink(
     const known = await findUserByEmail(trx, link.email);
     if (known) return known;
     if (details.username === undefined) {
-      throw new RefusalError('details_needed', 'Choose a username and confirm your age to finish signing up.');
+      throw new RefusalError(
+        'details_needed',
+        'Choose a username and confirm your age to finish signing up.',
+      );
     }
     const credentials = { email: link.email, passwordHash: null, emailProvedAt: now() };
     return createUser(context, trx, newcomerSchema.parse(details), credentials);

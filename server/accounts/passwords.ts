@@ -16,7 +16,11 @@ export async function isPasswordOf(user: UserRow | undefined, password: string):
   return false;
 }
 
-export async function userWithPassword(context: ServerContext, email: string, password: string): Promise<UserRow> {
+export async function userWithPassword(
+  context: ServerContext,
+  email: string,
+  password: string,
+): Promise<UserRow> {
   await context.rateLimits.spend('password', email);
   const user = await findUserByEmail(context.db, email);
   if ((await isPasswordOf(user, password)) && user) return user;

@@ -9,7 +9,11 @@ import { announceAccount, createUser, loadUser, savePreferences, toAccount } fro
 export function accountRoutes(router: Router, context: ServerContext): void {
   const { db } = context;
   router.handle(accountEndpoints.signUp, async ({ body }) => {
-    const credentials = { email: body.email, passwordHash: await hashPassword(body.password), emailProvedAt: null };
+    const credentials = {
+      email: body.email,
+      passwordHash: await hashPassword(body.password),
+      emailProvedAt: null,
+    };
     return startSession(context, await createUser(context, db, body, credentials));
   });
   router.handle(accountEndpoints.signIn, async ({ body }) =>

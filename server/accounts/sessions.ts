@@ -61,7 +61,11 @@ export async function endSession(context: ServerContext, sessionId: string): Pro
 }
 
 /** Signs a user out everywhere, sockets included. */
-export async function endSessionsOf(context: ServerContext, userId: string, keptSessionId = ''): Promise<void> {
+export async function endSessionsOf(
+  context: ServerContext,
+  userId: string,
+  keptSessionId = '',
+): Promise<void> {
   const ended = await context.db
     .deleteFrom('sessions')
     .where('userId', '=', userId)

@@ -9,14 +9,19 @@ import { notFound, RefusalError } from '@/types/refusal';
 import type { UserRow } from './tables';
 
 export async function loadUser(db: Db, id: string): Promise<UserRow> {
-  return (await db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst()) ?? notFound('user');
+  return (
+    (await db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst()) ?? notFound('user')
+  );
 }
 
 export function findUserByEmail(db: Db, email: string): Promise<UserRow | undefined> {
   return db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
 }
 
-export function toMember(context: ServerContext, user: Pick<UserRow, 'id' | 'username' | 'avatarKey'>): Member {
+export function toMember(
+  context: ServerContext,
+  user: Pick<UserRow, 'id' | 'username' | 'avatarKey'>,
+): Member {
   return { id: user.id, username: user.username, avatarUrl: context.media.pictureUrlOf(user.avatarKey) };
 }
 

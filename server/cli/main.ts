@@ -18,7 +18,9 @@ async function serve(): Promise<void> {
   }
 }
 
-const program = new Command('anime-watching-social').description('Serves the app, or runs one admin command.');
+const program = new Command('anime-watching-social').description(
+  'Serves the app, or runs one admin command.',
+);
 program.command('serve', { isDefault: true }).description('migrate and serve').action(serve);
 for (const feature of FEATURES) feature.commands?.(program, createCommandRunner(FEATURES));
 

@@ -26,7 +26,9 @@ export function sqliteDialect(file: string): Dialect {
     max: 500,
     memoMethod: (sql) => connection.prepare(sql) as SqliteStatement,
   });
-  const config = { database: { prepare: (sql: string) => statements.memo(sql), close: () => connection.close() } };
+  const config = {
+    database: { prepare: (sql: string) => statements.memo(sql), close: () => connection.close() },
+  };
   const dialect = new SqliteDialect(config);
   dialect.createDriver = () => new WriteFirstDriver(config);
   dialect.createAdapter = () => new TransactionalDdlAdapter();

@@ -18,7 +18,9 @@ function trustedProxies(setting: string | undefined): boolean | string {
   return ['1', 'true'].includes(setting) ? 'loopback,linklocal,uniquelocal' : setting;
 }
 
-export async function buildApp(context: ServerContext): Promise<{ app: FastifyInstance; endpoints: Endpoint[] }> {
+export async function buildApp(
+  context: ServerContext,
+): Promise<{ app: FastifyInstance; endpoints: Endpoint[] }> {
   const app = fastify({
     bodyLimit: MAX_JSON_BYTES,
     trustProxy: trustedProxies(context.config.TRUST_PROXY),
@@ -28,7 +30,10 @@ export async function buildApp(context: ServerContext): Promise<{ app: FastifyIn
   const log: FastifyBaseLogger = context.log;
   app.addHook('onSend', (request, reply, _payload, done) => {
     reply.header(SERVER_TIME_HEADER, context.now()).header('x-content-type-options', 'nosniff');
-    log.debug({ method: request.method, route: request.routeOptions.url, status: reply.statusCode }, 'Answered');
+    log.debug(
+      { method: request.method, route: request.routeOptions.url, status: reply.statusCode },
+      'Answered',
+    );
     done();
   });
   app.setErrorHandler((error, _request, reply) => {

@@ -66,7 +66,8 @@ export function createRouter(app: FastifyInstance, context: ServerContext): Rout
           if (!endpoint.response) return reply.code(204).send();
           // Parsing drops any field that the contract does not name, so none can leak.
           const answer = endpoint.response.safeParse(result);
-          if (!answer.success) throw new Error(`${endpoint.path} broke its contract: ${answer.error.message}`);
+          if (!answer.success)
+            throw new Error(`${endpoint.path} broke its contract: ${answer.error.message}`);
           return answer.data;
         },
       });

@@ -18,7 +18,12 @@ export interface Worker {
   stop(): Promise<void>;
 }
 
-async function runLeased(context: ServerContext, job: AnyJob, row: JobRow, signal: AbortSignal): Promise<void> {
+async function runLeased(
+  context: ServerContext,
+  job: AnyJob,
+  row: JobRow,
+  signal: AbortSignal,
+): Promise<void> {
   const { db, log, now } = context;
   const update = (values: Partial<JobRow>): Promise<unknown> =>
     db.updateTable('jobs').set(values).where('id', '=', row.id).where('leaseId', '=', row.leaseId).execute();
@@ -26,13 +31,17 @@ async function runLeased(context: ServerContext, job: AnyJob, row: JobRow, signa
     job.everyMs
       ? update({ runAt: now() + job.everyMs, leaseId: null, attempts: 0 })
       : db.deleteFrom('jobs').where('id', '=', row.id).where('leaseId', '=', row.leaseId).execute();
-  const heartbeat = setInterval(() => void update({ runAt: now() + LEASE_MS }).catch(() => undefined), LEASE_MS / 3);
+  const heartbeat = setInterval(
+    () => void update({ runAt: now() + LEASE_MS }).catch(() => undefined),
+    LEASE_MS / 3,
+  );
   const payload: unknown = JSON.parse(row.payload);
   try {
     await job.run(context, payload, signal);
     await finish();
   } catch (error) {
-    if (signal.aborted) return void (await update({ runAt: now(), leaseId: null, attempts: row.attempts - 1 }));
+    if (signal.aborted)
+      return void (await update({ runAt: now(), leaseId: null, attempts: row.attempts - 1 }));
     log.warn({ err: error, kind: job.kind, attempts: row.attempts }, 'A job failed');
     if (row.attempts < (job.maxAttempts ?? Infinity)) {
       await update({ runAt: now() + Math.min(HOUR_MS, SECOND_MS * 2 ** (row.attempts - 1)), leaseId: null });
@@ -81,7 +90,10 @@ export async function startWorker(context: ServerContext): Promise<Worker> {
       const job = row && lane.jobs.get(row.kind);
       if (!row || !job) continue;
       const run = runLeased(context, job, row, shutdown.signal).catch(report);
-      lane.running.set(id, run.finally(() => lane.running.delete(id) && ring()));
+      lane.running.set(
+        id,
+        run.finally(() => lane.running.delete(id) && ring()),
+      );
     }
   }
 

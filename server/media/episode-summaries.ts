@@ -4,5 +4,13 @@ import type { EpisodeRow } from './tables';
 
 export function toEpisodeSummary(row: Pick<EpisodeRow, keyof EpisodeSummary>): EpisodeSummary {
   const { id, titleId, number, name, durationSec } = row;
-  return { id, titleId, number, name, durationSec, releasedAt: toInstant(row.releasedAt), hasDub: row.hasDub === 1 };
+  return {
+    id,
+    titleId,
+    number,
+    name,
+    durationSec,
+    releasedAt: toInstant(row.releasedAt),
+    hasDub: row.hasDub === 1,
+  };
 }

@@ -37,7 +37,11 @@ export function attachSockets(httpServer: HttpServer, context: ServerContext): C
   };
   for (const feature of context.features) feature.sockets?.(router, context);
 
-  async function answer({ caller, socket }: Connection, name: string, input: unknown): Promise<Acknowledgement> {
+  async function answer(
+    { caller, socket }: Connection,
+    name: string,
+    input: unknown,
+  ): Promise<Acknowledgement> {
     try {
       const entry = handlers.get(name);
       await context.rateLimits.spend(entry?.event.rate ?? 'general', caller.id);
@@ -53,7 +57,9 @@ export function attachSockets(httpServer: HttpServer, context: ServerContext): C
 
   function tell(listeners: ConnectionListener[], connection: Connection): void {
     for (const listener of listeners) {
-      (async () => listener(connection))().catch((err) => context.log.warn({ err }, 'A socket listener failed'));
+      (async () => listener(connection))().catch((err) =>
+        context.log.warn({ err }, 'A socket listener failed'),
+      );
     }
   }
 

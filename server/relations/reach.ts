@@ -19,7 +19,11 @@ export function visibleTo(viewerId: string, userColumn: string): Expression<SqlB
 }
 
 export async function canSee(db: Db, viewerId: string, otherId: string): Promise<boolean> {
-  const query = db.selectFrom('users').select('id').where('id', '=', otherId).where(visibleTo(viewerId, 'users.id'));
+  const query = db
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', otherId)
+    .where(visibleTo(viewerId, 'users.id'));
   return (await query.executeTakeFirst()) !== undefined;
 }
 

@@ -5,7 +5,13 @@ import type { Db } from '@/server/db/schema';
 declare module '@/server/db/schema' {
   interface Tables {
     /** One row a pair, with the ids in the order that `orderedPair` gives. */
-    friendships: { userA: string; userB: string; state: 'pending' | 'accepted'; requestedBy: string; createdAt: number };
+    friendships: {
+      userA: string;
+      userB: string;
+      state: 'pending' | 'accepted';
+      requestedBy: string;
+      createdAt: number;
+    };
     blocks: { blockerId: string; blockedId: string; createdAt: number };
   }
 }

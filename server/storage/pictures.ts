@@ -35,9 +35,16 @@ export async function savePicture(
   try {
     const picture = sharp(content, { limitInputPixels: MAX_PICTURE_PIXELS });
     if (!ACCEPTED_FORMATS.includes((await picture.metadata()).format)) throw new Error('Unaccepted format');
-    redrawn = await picture.rotate().resize({ ...shape, withoutEnlargement: true }).webp({ quality: 82 }).toBuffer();
+    redrawn = await picture
+      .rotate()
+      .resize({ ...shape, withoutEnlargement: true })
+      .webp({ quality: 82 })
+      .toBuffer();
   } catch {
-    throw new RefusalError('unsupported_media', 'Use a JPEG, PNG, WebP, AVIF or GIF picture of at most 64 megapixels.');
+    throw new RefusalError(
+      'unsupported_media',
+      'Use a JPEG, PNG, WebP, AVIF or GIF picture of at most 64 megapixels.',
+    );
   }
   const key = `${folder}/${randomUUID()}.webp`;
   await context.media.write(key, redrawn);

@@ -16,18 +16,31 @@ const CONTENT_TYPES: Record<string, string> = {
 };
 
 /** Sends a file with ETag, Range and If-Range. */
-export async function sendFile(request: FastifyRequest, reply: FastifyReply, path: string, cacheControl: string): Promise<FastifyReply> {
+export async function sendFile(
+  request: FastifyRequest,
+  reply: FastifyReply,
+  path: string,
+  cacheControl: string,
+): Promise<FastifyReply> {
   const type = CONTENT_TYPES[extname(path)] ?? notFound('file');
-  const file = await open(path).catch((error) => (error.code === 'ENOENT' ? notFound('file') : Promise.reject(error)));
+  const file = await open(path).catch((error) =>
+    error.code === 'ENOENT' ? notFound('file') : Promise.reject(error),
+  );
   const { size, mtimeMs } = await file.stat();
   const etag = `"${size.toString(36)}-${Math.floor(mtimeMs).toString(36)}"`;
-  reply.type(type).header('etag', etag).header("accept-ranges", "bytes").header("cache-control", cacheControl);
+  reply
+    .type(type)
+    .header('etag', etag)
+    .header('accept-ranges', 'bytes')
+    .header('cache-control', cacheControl);
 
   const { range, 'if-range': ifRange = etag, 'if-none-match': ifNoneMatch } = request.headers;
   const ranges = range && ifRange === etag ? parseRange(size, range, { combine: true }) : undefined;
   if (ifNoneMatch === etag || ranges === -1) {
     await file.close();
-    return ifNoneMatch === etag ? reply.code(304).send() : reply.code(416).header('content-range', `bytes */${size}`).send();
+    return ifNoneMatch === etag
+      ? reply.code(304).send()
+      : reply.code(416).header('content-range', `bytes */${size}`).send();
   }
   const part = Array.isArray(ranges) && ranges.length === 1 ? ranges[0] : undefined;
   if (part) reply.code(206).header('content-range', `bytes ${part.start}-${part.end}/${size}`);

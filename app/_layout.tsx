@@ -1,0 +1,45 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Notices from '@/components/root/Notices';
+import SystemBars from '@/components/root/SystemBars';
+import { useAppStart } from '@/hooks/use-app-start';
+import { PaletteContext, useChosenPalette } from '@/hooks/use-palette';
+import { useSession } from '@/store/session-store';
+
+export { default as ErrorBoundary } from '@/components/root/CrashPage';
+
+export default function AppRoot(): ReactNode {
+  const isReady = useAppStart();
+  const palette = useChosenPalette();
+  const stage = useSession(({ account }) =>
+    !account ? 'signedOut' : account.genres.length === 0 ? 'new' : 'member',
+  );
+  if (!isReady) return null;
+  return (
+    <PaletteContext value={palette}>
+      <GestureHandlerRootView style={styles.root}>
+        <SystemBars />
+        <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.page } }}>
+          <Stack.Protected guard={stage === 'member'}>
+            <Stack.Screen name="(member)" />
+          </Stack.Protected>
+          <Stack.Protected guard={stage === 'new'}>
+            <Stack.Screen name="onboarding" />
+          </Stack.Protected>
+          <Stack.Protected guard={stage === 'signedOut'}>
+            <Stack.Screen name="sign-in" />
+            <Stack.Screen name="sign-up" />
+            <Stack.Screen name="magic" />
+          </Stack.Protected>
+        </Stack>
+        <Notices />
+      </GestureHandlerRootView>
+    </PaletteContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

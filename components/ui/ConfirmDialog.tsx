@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { RADIUS, SPACE } from '@/constants/metrics';
+import { usePalette } from '@/hooks/use-palette';
+import Button from './Button';
+import Label from './Label';
+
+interface ConfirmDialogProps {
+  title: string;
+  detail?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+  busy?: boolean;
+  onConfirm(): void;
+  onCancel(): void;
+  children?: ReactNode;
+}
+
+/** Open for as long as it is rendered. */
+export default function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
+  const {
+    title,
+    detail,
+    confirmLabel,
+    cancelLabel = 'Cancel',
+    destructive,
+    busy,
+    onConfirm,
+    onCancel,
+    children,
+  } = props;
+  const palette = usePalette();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onCancel}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { backgroundColor: palette.scrim }]}>
+        <View style={[styles.dialog, { backgroundColor: palette.page }]}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <Label role="heading" size="shelf" centered>
+              {title}
+            </Label>
+            {detail !== undefined && (
+              <Label tone="muted" centered>
+                {detail}
+              </Label>
+            )}
+            {children}
+            <View style={styles.buttons}>
+              <Button kind="raised" label={cancelLabel} onPress={onCancel} style={styles.button} />
+              <Button
+                kind={destructive ? 'danger' : 'filled'}
+                label={confirmLabel}
+                busy={busy}
+                onPress={onConfirm}
+                style={styles.button}
+              />
+            </View>
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  dialog: { width: '80%', maxWidth: 420, maxHeight: '90%', borderRadius: RADIUS.dialog },
+  content: { padding: SPACE.lg, paddingTop: SPACE.xl, gap: SPACE.md },
+  buttons: { flexDirection: 'row', gap: SPACE.sm, marginTop: SPACE.sm },
+  button: { flex: 1, paddingHorizontal: SPACE.xs },
+});

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { GUTTER, RADIUS, ROW_HEIGHT, SPACE } from '@/constants/metrics';
+import { usePalette } from '@/hooks/use-palette';
+import Label from './Label';
+import Picture from './Picture';
+import Touchable from './Touchable';
+
+interface ImageRowProps {
+  imageUrl: string | null | undefined;
+  /** Names the placeholder, where that is not `title`. */
+  imageName?: string;
+  title: string;
+  detail?: string;
+  spokenLabel?: string;
+  onPress(): void;
+  onLongPress?(): void;
+  /** Beneath the text, such as a progress bar. */
+  children?: ReactNode;
+  /** Buttons at the right, outside the row's own press. */
+  trailing?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+export default function ImageRow(props: ImageRowProps): ReactNode {
+  const {
+    imageUrl,
+    title,
+    imageName = title,
+    detail,
+    spokenLabel,
+    onPress,
+    onLongPress,
+    children,
+    trailing,
+    style,
+  } = props;
+  const palette = usePalette();
+  return (
+    <View style={[styles.row, { backgroundColor: palette.surface }, style]}>
+      <Touchable
+        label={spokenLabel ?? [title, detail].filter(Boolean).join(', ')}
+        onPress={() => onPress()}
+        onLongPress={onLongPress}
+        style={styles.main}
+      >
+        <Picture url={imageUrl} name={imageName} style={styles.image} />
+        <View style={styles.text}>
+          <Label bold numberOfLines={2}>
+            {title}
+          </Label>
+          {detail !== undefined && (
+            <Label size="caption" tone="muted" numberOfLines={2}>
+              {detail}
+            </Label>
+          )}
+          {children}
+        </View>
+      </Touchable>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: GUTTER,
+    marginBottom: SPACE.md,
+    borderRadius: RADIUS.card,
+    overflow: 'hidden',
+  },
+  main: { flex: 1, flexDirection: 'row', minHeight: ROW_HEIGHT },
+  image: { width: ROW_HEIGHT },
+  text: {
+    flex: 1,
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+  },
+});

@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GUTTER, SPACE } from '@/constants/metrics';
+import IconButton from './IconButton';
+import Label from './Label';
+
+interface PageHeaderProps {
+  title: string;
+  hasBack: boolean;
+  actions?: ReactNode;
+}
+
+/** A page opened from a link has nothing behind it, and goes to Home. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export default function PageHeader({ title, hasBack, actions }: PageHeaderProps): ReactNode {
+  return (
+    <View style={[styles.header, !hasBack && styles.inset]}>
+      {hasBack && <IconButton icon="arrow-left" label="Back" onPress={goBack} />}
+      <Label role="heading" size={hasBack ? 'shelf' : 'section'} numberOfLines={1} style={styles.title}>
+        {title}
+      </Label>
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACE.xs },
+  inset: { paddingLeft: GUTTER - SPACE.xs },
+  title: { flex: 1, marginHorizontal: SPACE.xs },
+});

@@ -1,0 +1,81 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { CONTROL_HEIGHT, RADIUS } from '@/constants/metrics';
+import { usePalette } from '@/hooks/use-palette';
+import Label from './Label';
+import Touchable from './Touchable';
+
+export interface Segment<Value> {
+  value: Value;
+  label: string;
+  /** A smaller second line. */
+  caption?: string;
+  spokenLabel?: string;
+  disabled?: boolean;
+}
+
+interface SegmentedControlProps<Value> {
+  label: string;
+  segments: readonly Segment<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export default function SegmentedControl<Value extends string | number>({
+  label,
+  segments,
+  value,
+  onChange,
+  style,
+}: SegmentedControlProps<Value>): ReactNode {
+  const palette = usePalette();
+  const [trackWidth, setTrackWidth] = useState(0);
+  const width = trackWidth / segments.length;
+  const index = segments.findIndex((segment) => segment.value === value);
+  const place = useSharedValue(index);
+  useEffect(() => place.set(withTiming(index, { duration: 180 })), [index, place]);
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: place.get() * width }] }));
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      onLayout={(event) => setTrackWidth(event.nativeEvent.layout.width)}
+      style={[styles.track, { backgroundColor: palette.surface }, style]}
+    >
+      <Animated.View style={[styles.thumb, { width, backgroundColor: palette.raised }, slide]} />
+      {segments.map((segment) => (
+        <Touchable
+          key={segment.value}
+          role="radio"
+          label={segment.spokenLabel ?? segment.label}
+          aria-checked={segment.value === value}
+          disabled={segment.disabled}
+          onPress={() => onChange(segment.value)}
+          style={styles.segment}
+        >
+          <Label bold centered maxFontSizeMultiplier={1.4} tone={segment.value === value ? 'text' : 'muted'}>
+            {segment.label}
+          </Label>
+          {segment.caption !== undefined && (
+            <Label
+              size="caption"
+              centered
+              maxFontSizeMultiplier={1.4}
+              tone={segment.value === value ? 'text' : 'muted'}
+            >
+              {segment.caption}
+            </Label>
+          )}
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', borderRadius: RADIUS.control, overflow: 'hidden' },
+  thumb: { position: 'absolute', top: 0, bottom: 0, borderRadius: RADIUS.control },
+  segment: { flex: 1, minHeight: CONTROL_HEIGHT, justifyContent: 'center' },
+});

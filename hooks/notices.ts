@@ -1,0 +1,26 @@
+import Toast from 'react-native-toast-message';
+import { UnreachableError } from '@/services/api-client';
+import { reportError } from '@/services/crash-reports';
+import { RefusalError } from '@/types/refusal';
+
+export interface NoticeAction {
+  label: string;
+  onPress(): void;
+}
+
+export function showNotice(text: string, action?: NoticeAction): void {
+  Toast.show({ type: 'notice', text1: text, props: { action }, visibilityTime: action ? 6000 : 3500 });
+}
+
+function isExpected(error: unknown): error is Error {
+  return error instanceof RefusalError || error instanceof UnreachableError;
+}
+
+export function describeError(error: unknown): string {
+  return isExpected(error) ? error.message : 'Something went wrong. Try again.';
+}
+
+export function showError(error: unknown): void {
+  if (!isExpected(error)) reportError(error);
+  Toast.show({ type: 'failure', text1: describeError(error), visibilityTime: 5000 });
+}

@@ -1,0 +1,6 @@
+import { useEffect } from 'react';
+import { reportError } from '@/services/crash-reports';
+
+export function useCrashReport(error: Error): void {
+  useEffect(() => reportError(error), [error]);
+}

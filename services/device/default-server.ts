@@ -1,0 +1,2 @@
+export const DEFAULT_SERVER_URL: string = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
+export const CAN_CHOOSE_SERVER: boolean = true;

@@ -1,0 +1,9 @@
+import * as SecureStore from 'expo-secure-store';
+
+// Readable while the phone is locked, for background checks and downloads; never restored to another phone.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const readSecret = (name: string): Promise<string | null> => SecureStore.getItemAsync(name, OPTIONS);
+export const writeSecret = (name: string, value: string): Promise<void> =>
+  SecureStore.setItemAsync(name, value, OPTIONS);
+export const removeSecret = (name: string): Promise<void> => SecureStore.deleteItemAsync(name, OPTIONS);
