@@ -1,0 +1,46 @@
+import { create } from 'zustand';
+
+export interface PlayRequest {
+  /** Differs for every request, so that asking for the open episode again is noticed. */
+  serial: number;
+  episodeId: string;
+  /** Given, it replaces the saved position. */
+  startSec?: number;
+}
+
+interface PlayerState {
+  request?: PlayRequest;
+  isMini: boolean;
+}
+
+export const usePlayerState = create<PlayerState>(() => ({ isMini: false }));
+
+let lastSerial = 0;
+
+/** Shows the episode full screen. One that is already open carries on, unless `startSec` says where. */
+export function openPlayer(episodeId: string, { startSec }: { startSec?: number } = {}): void {
+  usePlayerState.setState(({ request }) => ({
+    isMini: false,
+    request:
+      request?.episodeId === episodeId && startSec === undefined
+        ? request
+        : { serial: ++lastSerial, episodeId, startSec },
+  }));
+}
+
+/** Moves on to another episode at the player's present size. */
+export function switchEpisode(episodeId: string): void {
+  usePlayerState.setState({ request: { serial: ++lastSerial, episodeId } });
+}
+
+export function shrinkPlayer(): void {
+  usePlayerState.setState({ isMini: true });
+}
+
+export function expandPlayer(): void {
+  usePlayerState.setState({ isMini: false });
+}
+
+export function closePlayer(): void {
+  usePlayerState.setState({ request: undefined, isMini: false });
+}
