@@ -1,0 +1,48 @@
+// The npm scripts. Only Node's own modules are imported up here: a fresh clone has no others yet.
+import { resolve } from 'node:path';
+import { ensurePackages, ensureWebBuild, run } from './set-up.mjs';
+import { ensurePrograms } from './system-programs.mjs';
+
+const [task, ...taskArguments] = process.argv.slice(2);
+
+/** Runs in this process, so that signals and the exit code are the program's own. */
+async function runProgram(args) {
+  await import('./build-server.mjs');
+  process.env.WEB_DIR ??= resolve('dist/web');
+  process.argv.splice(2, Infinity, ...args);
+  await import('../dist/server/main.mjs');
+}
+
+async function setUp(programs) {
+  await ensurePrograms(programs);
+  ensurePackages();
+  ensureWebBuild();
+}
+
+const TASKS = {
+  async start() {
+    await setUp(['ffmpeg']);
+    console.log('Starting the server (a new database first gets the demo catalogue)…');
+    await runProgram([]);
+  },
+  server: () => runProgram([]),
+  async admin() {
+    ensurePackages();
+    await runProgram(taskArguments.length > 0 ? taskArguments : ['--help']);
+  },
+  async test() {
+    await setUp(['ffmpeg', 'chromium', 'postgresql']);
+    run('npx vitest run --maxWorkers=2');
+    run('npx jest --maxWorkers=2 --forceExit');
+  },
+  async bench() {
+    await setUp(['ffmpeg', 'chromium', 'nginx']);
+    await import('./build-server.mjs');
+    run(`npx tsx scripts/bench/run.ts ${taskArguments.join(' ')}`);
+  },
+};
+
+await TASKS[task]().catch((error) => {
+  console.error(error.message);
+  process.exit(1);
+});
