@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import PlanToggle from '@/components/library/PlanToggle';
 import Label from '@/components/ui/Label';
 import Picture from '@/components/ui/Picture';
 import Touchable from '@/components/ui/Touchable';
-import { POSTER_WIDTH, RADIUS, SPACE } from '@/constants/metrics';
+import { POSTER_WIDTH, RADIUS, SPACE, TOUCH_SIZE } from '@/constants/metrics';
 import { usePalette } from '@/hooks/use-palette';
 import type { TitleSummary } from '@/types/titles';
 
@@ -45,6 +46,9 @@ export default function PosterCard({ title, pill = pillOf(title), style }: Poste
           </Label>
         </View>
       </Touchable>
+      <View style={styles.toggle}>
+        <PlanToggle title={title} />
+      </View>
     </View>
   );
 }
@@ -64,5 +68,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.control,
   },
+  toggle: { position: 'absolute', top: COVER_HEIGHT - TOUCH_SIZE - SPACE.sm, right: SPACE.sm },
   name: { minHeight: 60, justifyContent: 'center', padding: SPACE.sm },
 });

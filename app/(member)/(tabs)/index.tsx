@@ -1,10 +1,20 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import ContinueWatching from '@/components/home/ContinueWatching';
+import HeaderLinks from '@/components/home/HeaderLinks';
+import IconButton from '@/components/ui/IconButton';
 import Page from '@/components/ui/Page';
 
 export default function HomeTab(): ReactNode {
+  const actions = (
+    <>
+      <IconButton icon="bell-outline" label="Alerts" onPress={() => router.push('/alerts')} />
+      <HeaderLinks />
+    </>
+  );
   return (
-    <Page title="Home" place="tab">
-      {null}
+    <Page title="Home" place="tab" layout="scroll" actions={actions}>
+      <ContinueWatching />
     </Page>
   );
 }

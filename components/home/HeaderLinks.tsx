@@ -1,0 +1,12 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import IconButton from '@/components/ui/IconButton';
+
+export default function HeaderLinks(): ReactNode {
+  return (
+    <>
+      <IconButton icon="calendar-month-outline" label="Schedule" onPress={() => router.push('/schedule')} />
+      <IconButton icon="cog-outline" label="Settings" onPress={() => router.push('/settings')} />
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import OptionSheet from '@/components/ui/OptionSheet';
+import { useMarkEpisode } from '@/hooks/use-progress';
+import { openPlayer } from '@/store/player-store';
+import type { EpisodeSummary } from '@/types/titles';
+
+interface EpisodeOptionsProps {
+  episode: EpisodeSummary;
+  onClose(): void;
+}
+
+export default function EpisodeOptions({ episode, onClose }: EpisodeOptionsProps): ReactNode {
+  const mark = useMarkEpisode(episode.id);
+  return (
+    <OptionSheet
+      title={`Episode ${episode.number}`}
+      onClose={onClose}
+      options={[
+        { icon: 'restart', label: 'Start over', onPress: () => openPlayer(episode.id, { startSec: 0 }) },
+        { icon: 'check', label: 'Mark watched', onPress: () => mark({ watched: true }) },
+        {
+          icon: 'check-all',
+          label: 'Mark watched up to here',
+          onPress: () => mark({ watched: true, andEarlier: true }),
+        },
+        { icon: 'eye-off-outline', label: 'Mark unwatched', onPress: () => mark({ watched: false }) },
+        {
+          icon: 'notification-clear-all',
+          label: 'Mark unwatched up to here',
+          destructive: true,
+          onPress: () => mark({ watched: false, andEarlier: true }),
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Button from '@/components/ui/Button';
+import OptionSheet from '@/components/ui/OptionSheet';
+import { LIBRARY_LISTS } from '@/constants/library';
+import { SPACE } from '@/constants/metrics';
+import { useLibraryPlace } from '@/hooks/use-library';
+import { useTitleProgress } from '@/hooks/use-progress';
+import { upNext } from '@/rules/progress';
+import { formatPosition } from '@/rules/time';
+import { openPlayer } from '@/store/player-store';
+import type { EpisodeSummary, TitleSummary } from '@/types/titles';
+
+interface TitleActionsProps {
+  title: TitleSummary & { episodes: EpisodeSummary[] };
+}
+
+function playLabel(next: { episode: EpisodeSummary; positionSec: number } | undefined): string {
+  if (!next) return 'No episodes yet';
+  const { episode, positionSec } = next;
+  return positionSec > 0
+    ? `Resume E${episode.number} · ${formatPosition(positionSec)}`
+    : `Play E${episode.number}`;
+}
+
+export default function TitleActions({ title }: TitleActionsProps): ReactNode {
+  const { status, move } = useLibraryPlace(title.id);
+  const { saved, isLoading } = useTitleProgress(title.id);
+  const [isChoosing, setChoosing] = useState(false);
+  const next = upNext(title.episodes, saved);
+  const listName = LIBRARY_LISTS.find(({ value }) => value === status)?.label;
+  const lists = LIBRARY_LISTS.map(({ value, label }) => ({
+    label,
+    checked: value === status,
+    onPress: () => move(value),
+  }));
+  const removal = { label: 'Remove from library', destructive: true, onPress: () => move(null) };
+  return (
+    <View style={styles.row}>
+      <Button
+        kind="tonal"
+        icon={status ? 'bookmark' : 'bookmark-outline'}
+        label={listName ?? 'Add to library'}
+        spokenLabel={listName && `Library status: ${listName}`}
+        onPress={() => setChoosing(true)}
+        style={styles.button}
+      />
+      <Button
+        icon="play"
+        label={playLabel(next)}
+        busy={isLoading}
+        disabled={!next}
+        onPress={() => next && openPlayer(next.episode.id)}
+        style={styles.button}
+      />
+      {isChoosing && (
+        <OptionSheet
+          title="Library status"
+          options={status ? [...lists, removal] : lists}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  button: { flexGrow: 1 },
+});
