@@ -4,6 +4,7 @@ import type { CommandRunner } from './cli/command-runner';
 import type { ServerContext } from './context';
 import type { Trx } from './db/schema';
 import type { Router } from './http/router';
+import type { SourceRecord } from './imports/read-records';
 import type { AnyJob } from './jobs/job';
 import type { SocketRouter } from './realtime/socket-router';
 
@@ -24,6 +25,10 @@ export interface Feature {
   addDemo?(context: ServerContext): Promise<void>;
   /** Runs inside the transaction that makes the episodes playable. */
   onPublished?(context: ServerContext, trx: Trx, publication: Publication): Promise<void>;
+  /** Runs inside an import's transaction, once its titles are saved. May return a line for the summary. */
+  onTitlesImported?(context: ServerContext, trx: Trx, records: SourceRecord[]): Promise<string | void>;
+  /** Runs inside the transaction in which a title's status becomes finished. */
+  onTitleFinished?(context: ServerContext, trx: Trx, titleId: string): Promise<void>;
   /** Runs after a block or an unfriending has been committed. */
   onFriendshipEnded?(context: ServerContext, userId: string, otherId: string): Promise<void>;
   /** Removes what deleting the user's row would not, such as files. May run more than once. */

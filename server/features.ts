@@ -1,4 +1,5 @@
 import { accountsFeature } from './accounts/feature';
+import { catalogueFeature } from './catalogue/feature';
 import type { Feature } from './feature';
 import { storageFeature } from './storage/feature';
 
@@ -6,4 +7,5 @@ import { storageFeature } from './storage/feature';
 export const FEATURES: Feature[] = [
   accountsFeature,
   storageFeature,
+  catalogueFeature,
 ];

@@ -11,6 +11,8 @@ export interface TitlesTable {
   altNames: Generated<string>;
   synopsis: Generated<string>;
   coverKey: string | null;
+  /** The link that an imported cover came from, or its file's hash, so that it is copied once. */
+  coverSource: string | null;
   genres: Generated<string>;
   status: TitleStatus | null;
   episodeCount: number | null;
@@ -41,6 +43,7 @@ export async function up(db: Db): Promise<void> {
     .addColumn('altNames', 'text', defaulting('[]'))
     .addColumn('synopsis', 'text', defaulting(''))
     .addColumn('coverKey', 'text')
+    .addColumn('coverSource', 'text')
     .addColumn('genres', 'text', defaulting('[]'))
     .addColumn('status', 'text')
     .addColumn('episodeCount', 'integer')

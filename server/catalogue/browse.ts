@@ -1,0 +1,90 @@
+import { searchKey } from '@/rules/search-text';
+import type { ServerContext } from '@/server/context';
+import { readCursor } from '@/server/db/paging';
+import type { Db } from '@/server/db/schema';
+import type { catalogueEndpoints, TitleDetail } from '@/types/catalogue';
+import type { Paged } from '@/types/common';
+import type { ParsedInput } from '@/types/endpoint';
+import { notFound } from '@/types/refusal';
+import type { TitleSummary } from '@/types/titles';
+import { toEpisodeSummary } from '@/server/media/episode-summaries';
+import { currentIndex } from './current-index';
+import { loadTitleSummaries, toTitleSummary } from './title-summaries';
+
+type TitleQuery = ParsedInput<typeof catalogueEndpoints.list>['query'];
+
+const PAGE_SIZE = 50;
+/** Offered while the catalogue has fewer of its own, so that onboarding can always be finished. */
+const COMMON_GENRES = [
+  'Action',
+  'Adventure',
+  'Comedy',
+  'Drama',
+  'Fantasy',
+  'Romance',
+  'Sci-Fi',
+  'Slice of Life',
+];
+
+async function playableFirst(db: Db, ids: readonly string[]): Promise<string[]> {
+  const rows = await db.selectFrom('episodes').select('titleId').distinct().execute();
+  const playable = new Set(rows.map((row) => row.titleId));
+  return [...ids.filter((id) => playable.has(id)), ...ids.filter((id) => !playable.has(id))];
+}
+
+async function matchingIds(context: ServerContext, { q, genre, externalId }: TitleQuery): Promise<string[]> {
+  const { db } = context;
+  const index = await currentIndex(context);
+  let ids = q?.trim() ? index.search(q) : await playableFirst(db, index.allIds());
+  if (genre) {
+    const inGenre = index.idsInGenre(genre);
+    ids = ids.filter((id) => inGenre.has(id));
+  }
+  if (externalId === undefined) return ids;
+  const title = await db
+    .selectFrom('titles')
+    .select('id')
+    .where('externalId', '=', externalId)
+    .executeTakeFirst();
+  return ids.filter((id) => id === title?.id);
+}
+
+export async function listTitles(context: ServerContext, query: TitleQuery): Promise<Paged<TitleSummary>> {
+  const [offset = 0, lastId = ''] = readCursor(query.cursor) ?? [];
+  const ids = await matchingIds(context, query);
+  // Follows the last title shown, which may have moved if the catalogue changed between pages.
+  const start = ids.indexOf(lastId) + 1 || Math.max(offset, 0);
+  const end = start + PAGE_SIZE;
+  const page = ids.slice(start, end);
+  const summaries = await loadTitleSummaries(context, page);
+  return {
+    items: page.flatMap((id) => summaries.get(id) ?? []),
+    nextCursor: end < ids.length ? `${end}~${page.at(-1)}` : undefined,
+  };
+}
+
+export async function listGenres(context: ServerContext): Promise<string[]> {
+  const own = (await currentIndex(context)).genres();
+  const offered = own.length < COMMON_GENRES.length ? [...COMMON_GENRES, ...own] : own;
+  const distinct = new Map(offered.map((genre) => [searchKey(genre), genre]));
+  return [...distinct.values()].sort((a, b) => a.localeCompare(b, 'en'));
+}
+
+export async function loadTitleDetail(context: ServerContext, id: string): Promise<TitleDetail> {
+  const { db } = context;
+  const row =
+    (await db.selectFrom('titles').selectAll().where('id', '=', id).executeTakeFirst()) ?? notFound('title');
+  const episodes = await db
+    .selectFrom('episodes')
+    .selectAll()
+    .where('titleId', '=', id)
+    .orderBy('number')
+    .execute();
+  return {
+    ...toTitleSummary(context, row),
+    altNames: JSON.parse(row.altNames),
+    synopsis: row.synopsis,
+    trailerUrl: row.trailerUrl,
+    episodes: episodes.map(toEpisodeSummary),
+  };
+}
