@@ -29,6 +29,12 @@ export interface Feature {
   onTitlesImported?(context: ServerContext, trx: Trx, records: SourceRecord[]): Promise<string | void>;
   /** Runs inside the transaction in which a title's status becomes finished. */
   onTitleFinished?(context: ServerContext, trx: Trx, titleId: string): Promise<void>;
+  /** When media added with no time of its own should come out, if this feature knows. */
+  releaseTimeOf?(
+    context: ServerContext,
+    trx: Trx,
+    episode: { titleId: string; number: number; audio: Audio },
+  ): Promise<number | undefined>;
   /** Runs after a block or an unfriending has been committed. */
   onFriendshipEnded?(context: ServerContext, userId: string, otherId: string): Promise<void>;
   /** Removes what deleting the user's row would not, such as files. May run more than once. */

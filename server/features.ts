@@ -1,6 +1,7 @@
 import { accountsFeature } from './accounts/feature';
 import { catalogueFeature } from './catalogue/feature';
 import type { Feature } from './feature';
+import { mediaFeature } from './media/feature';
 import { storageFeature } from './storage/feature';
 
 // prettier-ignore
@@ -8,4 +9,5 @@ export const FEATURES: Feature[] = [
   accountsFeature,
   storageFeature,
   catalogueFeature,
+  mediaFeature,
 ];
