@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
+import PlayerLayer from '@/components/player/PlayerLayer';
 import { useAccountSync } from '@/hooks/use-account-sync';
+import { useProgressSync } from '@/hooks/use-progress-sync';
 
 /** What runs, and what floats above every page, for as long as an account is signed in. */
 export default function SignedInLayer(): ReactNode {
   useAccountSync();
-  return null;
+  useProgressSync();
+  return <PlayerLayer />;
 }

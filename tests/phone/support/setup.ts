@@ -15,3 +15,16 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void items.delete(key),
   };
 });
+// expo-video patches its native class at import, and the presets do not provide one.
+jest.mock('expo-video', () => ({
+  VideoView: 'VideoView',
+  useVideoPlayer: () =>
+    require('react').useState(() => ({
+      status: 'idle',
+      availableSubtitleTracks: [],
+      play: jest.fn(),
+      pause: jest.fn(),
+      replaceAsync: jest.fn(async () => undefined),
+      addListener: jest.fn(() => ({ remove: jest.fn() })),
+    }))[0],
+}));

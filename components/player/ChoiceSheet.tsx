@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import OptionSheet, { type SheetOption } from '@/components/ui/OptionSheet';
+import type { PlaybackChoices } from '@/hooks/use-playback-choices';
+import { AUDIO_NAMES, qualityName, SUBTITLES_OFF } from '@/rules/playback';
+import { audioSchema, qualitySchema } from '@/types/common';
+import type { EpisodePlayback } from '@/types/episodes';
+
+export type ChoiceMenu = 'Audio' | 'Subtitles' | 'Quality';
+
+interface ChoiceSheetProps {
+  menu: ChoiceMenu;
+  episode: EpisodePlayback;
+  choices: PlaybackChoices;
+  onClose(): void;
+}
+
+export default function ChoiceSheet({ menu, episode, choices, onClose }: ChoiceSheetProps): ReactNode {
+  const { stream, track, choose } = choices;
+  const options: Record<ChoiceMenu, SheetOption[]> = {
+    Audio: audioSchema.options.map((audio) => {
+      const isMissing = !episode.streams.some((each) => each.audio === audio);
+      const reason = audio === 'dub' && !episode.title.hasDub ? 'This title has no dub' : 'Not out yet';
+      return {
+        label: AUDIO_NAMES[audio],
+        detail: isMissing ? reason : undefined,
+        checked: stream?.audio === audio,
+        disabled: isMissing,
+        onPress: () => choose({ audio }),
+      };
+    }),
+    Subtitles: [{ lang: SUBTITLES_OFF, label: 'Off' }, ...episode.subtitleTracks].map(({ lang, label }) => ({
+      label,
+      checked: track ? label === track.label : lang === SUBTITLES_OFF,
+      onPress: () => choose({ subtitleLang: lang }, label),
+    })),
+    Quality: qualitySchema.options.map((quality) => ({
+      label: qualityName(quality),
+      checked: stream?.quality === quality,
+      disabled: !episode.streams.some((each) => each.audio === stream?.audio && each.quality === quality),
+      onPress: () => choose({ quality }),
+    })),
+  };
+  return <OptionSheet title={menu} options={options[menu]} onClose={onClose} />;
+}
