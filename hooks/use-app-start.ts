@@ -10,11 +10,13 @@ import { FONTS } from '@/constants/typography';
 import { connectionState } from '@/services/connection';
 import { watchConnection } from '@/services/connection-watch';
 import { reportError, startCrashReports } from '@/services/crash-reports';
+import { keepAppForOffline } from '@/services/device/offline-shell';
 import { restoreSession } from '@/services/session';
 import { useSession } from '@/store/session-store';
 
 void SplashScreen.preventAutoHideAsync();
 startCrashReports();
+keepAppForOffline();
 restoreSession().catch(reportError);
 
 onlineManager.setEventListener((setOnline) => {

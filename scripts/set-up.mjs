@@ -39,7 +39,7 @@ function fingerprintOfApp() {
     readdirSync(folder, { recursive: true }).map((name) => join(folder, name)),
   );
   const hash = createHash('sha256');
-  for (const path of [...inFolders, 'app.json', 'package-lock.json', 'scripts/compress-web.mjs'].sort()) {
+  for (const path of [...inFolders, 'app.json', 'package-lock.json', 'scripts/finish-web.mjs'].sort()) {
     if (statSync(path).isFile()) hash.update(path).update(readFileSync(path));
   }
   return hash.update(publicSettings()).digest('hex');
@@ -59,7 +59,7 @@ export function ensureWebBuild() {
   // Metro's cache does not notice a changed setting.
   const clear = (built.settings ?? '[]') === wanted.settings ? '' : ' --clear';
   run(`npx expo export --platform web --output-dir dist/web${clear}`);
-  run('node scripts/compress-web.mjs');
+  run('node scripts/finish-web.mjs');
   mkdirSync('dist', { recursive: true });
   writeFileSync(stampFile, JSON.stringify(wanted));
 }

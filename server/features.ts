@@ -1,5 +1,6 @@
 import { accountsFeature } from './accounts/feature';
 import { catalogueFeature } from './catalogue/feature';
+import { downloadsFeature } from './downloads/feature';
 import type { Feature } from './feature';
 import { mediaFeature } from './media/feature';
 import { storageFeature } from './storage/feature';
@@ -8,6 +9,7 @@ import { storageFeature } from './storage/feature';
 export const FEATURES: Feature[] = [
   accountsFeature,
   storageFeature,
+  downloadsFeature,
   catalogueFeature,
   mediaFeature,
 ];

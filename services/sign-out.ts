@@ -2,6 +2,7 @@ import { accountEndpoints } from '@/types/accounts';
 import { clearAccountStorage } from './account-storage';
 import { callApi } from './api';
 import { reportError } from './crash-reports';
+import { eraseDownloads } from './downloads/account-downloads';
 import { dropTokens, sessionState } from './session';
 
 const TELL_SERVER_WITHIN_MS = 3000;
@@ -9,6 +10,7 @@ const TELL_SERVER_WITHIN_MS = 3000;
 /** What an account leaves on the device outside its storage, such as files and reminders. */
 // prettier-ignore
 const DEVICE_CLEAN_UPS: ((userId: string) => Promise<void>)[] = [
+  eraseDownloads,
 ];
 
 /** Ends the sign-in and removes everything of the account from this device. Works offline too. */

@@ -7,8 +7,8 @@ export default function NeedsConnection(): ReactNode {
     <StateMessage
       icon="wifi-off"
       title="This needs a connection"
-      detail="Your library opens offline."
-      action={{ label: 'Open Library', onPress: () => router.navigate('/library') }}
+      detail="Downloads and your library work offline."
+      action={{ label: 'Open Downloads', onPress: () => router.navigate('/downloads') }}
     />
   );
 }

@@ -19,7 +19,7 @@ interface SegmentedControlProps<Value> {
   label: string;
   segments: readonly Segment<Value>[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   style?: StyleProp<ViewStyle>;
 }
 

@@ -2,10 +2,26 @@ import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
+import { generateSW } from 'workbox-build';
 
 const FOLDER = 'dist/web';
 // The two top levels save a few percent more and take many times longer.
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
+
+// The service worker lets the app open offline. A new build takes over at the next load.
+await generateSW({
+  globDirectory: FOLDER,
+  globPatterns: ['**/*.{js,css,html,ttf}'],
+  globIgnores: [],
+  swDest: join(FOLDER, 'sw.js'),
+  maximumFileSizeToCacheInBytes: 20_000_000,
+  navigateFallback: '/index.html',
+  navigateFallbackDenylist: [/^\/api\//],
+  inlineWorkboxRuntime: true,
+  skipWaiting: true,
+  clientsClaim: true,
+  sourcemap: false,
+});
 
 const names = (await readdir(FOLDER, { recursive: true })).filter((name) =>
   /\.(js|css|html|ttf)$/.test(name),
