@@ -3,6 +3,8 @@ import { catalogueFeature } from './catalogue/feature';
 import { downloadsFeature } from './downloads/feature';
 import type { Feature } from './feature';
 import { mediaFeature } from './media/feature';
+import { libraryFeature } from './library/feature';
+import { progressFeature } from './progress/feature';
 import { storageFeature } from './storage/feature';
 
 // prettier-ignore
@@ -12,4 +14,6 @@ export const FEATURES: Feature[] = [
   downloadsFeature,
   catalogueFeature,
   mediaFeature,
+  progressFeature,
+  libraryFeature,
 ];

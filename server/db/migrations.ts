@@ -4,6 +4,7 @@ import * as catalogue from '@/server/catalogue/tables';
 import * as jobs from '@/server/jobs/tables';
 import * as library from '@/server/library/tables';
 import * as media from '@/server/media/tables';
+import * as progress from '@/server/progress/tables';
 import * as relations from '@/server/relations/tables';
 import * as serverFacts from './server-facts';
 
@@ -16,4 +17,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '005-media': media,
   '006-library': library,
   '007-relations': relations,
+  '010-progress': progress,
 };

@@ -1,0 +1,43 @@
+import { NEVER } from '@/rules/progress';
+import type { ServerContext } from '@/server/context';
+import { readCursor } from '@/server/db/paging';
+import type { Router } from '@/server/http/router';
+import { progressEndpoints } from '@/types/progress';
+import { notFound } from '@/types/refusal';
+import { dismissTitle, listContinueWatching } from './continue-watching';
+import { listHistory } from './history';
+import { loadPlace, loadTitlePlaces } from './places';
+import { boundedStamp, markWatched, savePosition } from './save';
+
+export function progressRoutes(router: Router, context: ServerContext): void {
+  router.handle(progressEndpoints.put, ({ caller, params, body }) =>
+    savePosition(context, caller, params.episodeId, body),
+  );
+
+  router.handle(progressEndpoints.get, async ({ caller, params }) => {
+    const place = await loadPlace(context, context.db, caller.id, params.episodeId);
+    return place?.progress ?? notFound('episode');
+  });
+
+  router.handle(progressEndpoints.mark, async ({ caller, params, body }) => ({
+    items: await markWatched(context, caller.id, params.episodeId, body),
+  }));
+
+  router.handle(progressEndpoints.ofTitle, async ({ caller, params }) => {
+    const places = await loadTitlePlaces(context.db, caller.id, params.id);
+    return { items: places.map(({ progress }) => progress).filter(({ updatedAt }) => updatedAt !== NEVER) };
+  });
+
+  router.handle(progressEndpoints.continueWatching, async ({ caller }) => ({
+    items: await listContinueWatching(context, caller.id),
+  }));
+
+  router.handle(progressEndpoints.dismiss, ({ caller, params, body }) => {
+    const dismissedAt = body.updatedAt ? Date.parse(boundedStamp(context, body.updatedAt)) : context.now();
+    return dismissTitle(context, caller.id, params.titleId, dismissedAt);
+  });
+
+  router.handle(progressEndpoints.history, ({ caller, query }) =>
+    listHistory(context, caller.id, readCursor(query.cursor)),
+  );
+}

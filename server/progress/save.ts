@@ -1,0 +1,112 @@
+import { applyMark, applyWrite, completionsOf } from '@/rules/progress';
+import { REWARD_REACH_DAYS } from '@/rules/rewards';
+import { formatPosition, localDate, shiftDate, toInstant } from '@/rules/time';
+import type { Caller } from '@/server/accounts/authenticate';
+import { announceAccount } from '@/server/accounts/users';
+import type { ServerContext } from '@/server/context';
+import { moveOnCompletion, moveOnStart } from '@/server/library/moves';
+import { libraryChanged } from '@/types/library';
+import {
+  progressChanged,
+  titleProgressChanged,
+  type Progress,
+  type ProgressWrite,
+  type WatchedMark,
+} from '@/types/progress';
+import { notFound, RefusalError } from '@/types/refusal';
+import { commitFor } from './group-commit';
+import { loadPlace, loadTitlePlaces, storePlace } from './places';
+import { rewardCompletions } from './rewards';
+
+/** Players overshoot the stated length a little. Further than this is a mistake, and must not complete. */
+const OVERSHOOT_SEC = 60;
+
+/** A future stamp is lowered to now, or it would block every other device until then. */
+export function boundedStamp(context: ServerContext, stamp: string): string {
+  return toInstant(Math.max(0, Math.min(Date.parse(stamp), context.now())));
+}
+
+function rewardDates(context: ServerContext, timezone: string, completions: string[]): string[] {
+  if (completions.length === 0) return [];
+  const oldest = shiftDate(localDate(context.now(), timezone), -REWARD_REACH_DAYS);
+  return completions.map((stamp) => localDate(Date.parse(stamp), timezone)).filter((date) => date >= oldest);
+}
+
+/** Commits a position with its XP, streak and library move, then tells the viewer's devices. */
+export async function savePosition(
+  context: ServerContext,
+  caller: Caller,
+  episodeId: string,
+  sent: ProgressWrite,
+): Promise<Progress> {
+  const write = {
+    ...sent,
+    updatedAt: boundedStamp(context, sent.updatedAt),
+    completions: sent.completions?.map((stamp) => boundedStamp(context, stamp)),
+  };
+  const outcome = await commitFor(context, caller.id, async (trx) => {
+    // Refusals are returned, because throwing would roll back the other writes of the group.
+    const before = await loadPlace(context, trx, caller.id, episodeId);
+    if (!before) return undefined;
+    const { durationSec } = before.progress;
+    if (write.positionSec > durationSec + OVERSHOOT_SEC) {
+      return new RefusalError(
+        'invalid',
+        `This episode ends at ${formatPosition(durationSec)}.`,
+        'positionSec',
+      );
+    }
+    const progress = applyWrite(before.progress, write);
+    const completions = completionsOf(write, durationSec);
+    const { xpDate, accountChanged } = await rewardCompletions(
+      trx,
+      before,
+      rewardDates(context, caller.timezone, completions),
+    );
+    const stamp = Date.parse(write.updatedAt);
+    const playedAt = Math.max(before.playedAt ?? 0, stamp);
+    await storePlace(context, trx, { ...before, progress, playedAt, xpDate });
+    const started = await moveOnStart(context, trx, before, stamp);
+    const ended = await moveOnCompletion(trx, before, progress);
+    return { progress, accountChanged, moved: started || ended };
+  });
+  if (!outcome) notFound('episode');
+  if (outcome instanceof RefusalError) throw outcome;
+  const { progress, accountChanged, moved } = outcome;
+  context.realtime.toUsers(caller.id, progressChanged, progress);
+  if (moved) context.realtime.toUsers(caller.id, libraryChanged, { titleId: progress.titleId });
+  if (accountChanged) await announceAccount(context, caller.id);
+  return progress;
+}
+
+export async function markWatched(
+  context: ServerContext,
+  userId: string,
+  episodeId: string,
+  sent: WatchedMark,
+): Promise<Progress[]> {
+  const target = (await loadPlace(context, context.db, userId, episodeId)) ?? notFound('episode');
+  const { titleId } = target.progress;
+  const mark = { ...sent, updatedAt: boundedStamp(context, sent.updatedAt) };
+  const { marked, moved } = await commitFor(context, userId, async (trx) => {
+    const places = (await loadTitlePlaces(trx, userId, titleId)).filter(({ episodeNumber }) =>
+      mark.andEarlier ? episodeNumber <= target.episodeNumber : episodeNumber === target.episodeNumber,
+    );
+    const outcome = { marked: [] as Progress[], moved: false };
+    for (const before of places) {
+      const progress = applyMark(before.progress, mark);
+      await storePlace(context, trx, { ...before, progress });
+      outcome.marked.push(progress);
+      if (!mark.watched) continue;
+      const started = await moveOnStart(context, trx, before, Date.parse(mark.updatedAt));
+      const ended = before === places.at(-1) && (await moveOnCompletion(trx, before, progress));
+      outcome.moved ||= started || ended;
+    }
+    return outcome;
+  });
+  const last = marked.at(-1);
+  if (last) context.realtime.toUsers(userId, progressChanged, last);
+  if (marked.length > 1) context.realtime.toUsers(userId, titleProgressChanged, { titleId });
+  if (moved) context.realtime.toUsers(userId, libraryChanged, { titleId });
+  return marked;
+}
