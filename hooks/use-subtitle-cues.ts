@@ -13,6 +13,7 @@ export function useSubtitleCues(url: string | undefined): SubtitleCues {
     queryKey: ['cues', url],
     queryFn: async () => (url === undefined ? [] : parseCues(await fetchSubtitleFile(url))),
     staleTime: Infinity,
+    networkMode: 'always',
     retry: 1,
   });
   return { cues: data ?? [], hasFailed: isError, retry: () => void refetch() };

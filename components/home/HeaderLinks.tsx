@@ -6,6 +6,7 @@ export default function HeaderLinks(): ReactNode {
   return (
     <>
       <IconButton icon="calendar-month-outline" label="Schedule" onPress={() => router.push('/schedule')} />
+      <IconButton icon="download" label="Downloads" onPress={() => router.push('/downloads')} />
       <IconButton icon="cog-outline" label="Settings" onPress={() => router.push('/settings')} />
     </>
   );

@@ -17,10 +17,10 @@ async function attachStream(
   { renew, onFailed }: StreamHooks,
   signal: AbortSignal,
 ): Promise<void> {
-  const { default: Hls } = await import('hls.js');
+  const Hls = url.startsWith('blob:') ? undefined : (await import('hls.js')).default;
   if (signal.aborted) return;
-  if (!Hls.isSupported()) {
-    // Older iPhones have no Media Source, and play HLS themselves.
+  if (!Hls?.isSupported()) {
+    // A download is a plain MP4; older iPhones have no Media Source, and play HLS themselves.
     video.addEventListener('loadedmetadata', () => (video.currentTime = startSec), { signal, once: true });
     video.addEventListener('error', onFailed, { signal });
     video.src = url;

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import DownloadButton from '@/components/downloads/DownloadButton';
 import Icon from '@/components/ui/Icon';
 import IconButton from '@/components/ui/IconButton';
 import ImageRow from '@/components/ui/ImageRow';
@@ -38,6 +39,7 @@ export default function EpisodeRow({ title, episode }: EpisodeRowProps): ReactNo
         trailing={
           <View style={styles.trailing}>
             {completed && <Icon name="check-circle" tone="accentText" />}
+            <DownloadButton title={title} episode={episode} />
             <IconButton
               icon="dots-vertical"
               label={`Options for episode ${episode.number}`}
