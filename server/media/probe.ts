@@ -67,6 +67,9 @@ export function shownSize({ width = 0, height = 0, ...track }: Track): Size {
 
 /** The track's own length where the file states one, since subtitles or sound may outlast the picture. */
 export function statedDuration(source: Source, track: Track): number | undefined {
-  const tagged = track.tags?.DURATION?.split(':').reduce((sum, part) => sum * 60 + Number(part), 0);
-  return Number(track.duration) || tagged || source.durationSec;
+  const tag = Object.entries(track.tags ?? {}).find(([name]) => /^DURATION(-|$)/.test(name))?.[1];
+  const tagged = tag?.split(':').reduce((sum, part) => sum * 60 + Number(part), 0);
+  // The shortest is believed: trimming a file leaves its old tags behind.
+  const lengths = [track.duration, tagged, source.durationSec].map(Number).filter((seconds) => seconds > 0);
+  return lengths.length > 0 ? Math.min(...lengths) : undefined;
 }

@@ -45,6 +45,12 @@ function isSignsOnly(track: Track): boolean {
   return Boolean(track.disposition?.forced) || /\bsigns?\b|forced/i.test(track.tags?.title ?? '');
 }
 
+function labelOf(track: Track): string {
+  const language = languageName(languageOf(track));
+  const title = track.tags?.title?.trim().slice(0, 60);
+  return title && title !== language ? `${language} (${title})` : language;
+}
+
 /** The source's text tracks, with a note for each that cannot be used. */
 export async function extractSubtitles(
   source: Source,
@@ -67,10 +73,11 @@ export async function extractSubtitles(
   for (const { track, name } of wanted) {
     const path = join(options.cwd, name);
     try {
-      const text = await readSubtitleFile({ lang: languageOf(track), file: path });
-      const title = track.tags?.title?.trim().slice(0, 60);
-      const label = title && title !== text.label ? `${text.label} (${title})` : text.label;
-      texts.push({ ...text, label });
+      const lang = languageOf(track);
+      const content = await readFile(path);
+      if (content.length === 0) notes.push(`Subtitle track ${track.index} (${lang}) holds no lines.`);
+      const vtt = content.length === 0 ? 'WEBVTT\n\n' : toWebVtt(content, { name });
+      texts.push({ lang, label: labelOf(track), vtt });
     } catch (error) {
       if (!(error instanceof RefusalError)) throw error;
       notes.push(`Subtitle track ${track.index} is left out: ${error.message}`);
