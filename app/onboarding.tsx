@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import Page from '@/components/ui/Page';
+import OnboardingSteps from '@/components/account/OnboardingSteps';
+import AccountScope from '@/components/root/AccountScope';
 
 export default function OnboardingPage(): ReactNode {
   return (
-    <Page title="Onboarding" place="first">
-      {null}
-    </Page>
+    <AccountScope>
+      <OnboardingSteps />
+    </AccountScope>
   );
 }

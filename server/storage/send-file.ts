@@ -1,4 +1,4 @@
-import { open } from 'node:fs/promises';
+import { open, type FileHandle } from 'node:fs/promises';
 import { extname } from 'node:path';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import parseRange from 'range-parser';
@@ -14,6 +14,23 @@ const CONTENT_TYPES: Record<string, string> = {
   '.jpg': 'image/jpeg',
   '.json': 'application/json',
 };
+
+const MAX_SPARE_BUFFERS = 32;
+const spareBuffers: Buffer[] = [];
+
+/** For a short answer, setting up a stream and collecting its buffer cost more than the bytes do. */
+async function sendInOneRead(
+  reply: FastifyReply,
+  file: FileHandle,
+  start: number,
+  length: number,
+): Promise<FastifyReply> {
+  const buffer = spareBuffers.pop() ?? Buffer.allocUnsafeSlow(READ_BUFFER_BYTES);
+  const { bytesRead } = await file.read(buffer, 0, length, start).finally(() => file.close());
+  // Only once the system has taken every byte may another answer use the buffer.
+  reply.raw.once('finish', () => spareBuffers.length < MAX_SPARE_BUFFERS && spareBuffers.push(buffer));
+  return reply.send(buffer.subarray(0, bytesRead));
+}
 
 /** Sends a file with ETag, Range and If-Range. */
 export async function sendFile(
@@ -44,6 +61,8 @@ export async function sendFile(
   }
   const part = Array.isArray(ranges) && ranges.length === 1 ? ranges[0] : undefined;
   if (part) reply.code(206).header('content-range', `bytes ${part.start}-${part.end}/${size}`);
-  reply.header('content-length', part ? part.end - part.start + 1 : size);
+  const length = part ? part.end - part.start + 1 : size;
+  if (length <= READ_BUFFER_BYTES) return sendInOneRead(reply, file, part?.start ?? 0, length);
+  reply.header('content-length', length);
   return reply.send(file.createReadStream({ ...part, highWaterMark: READ_BUFFER_BYTES }));
 }
