@@ -27,8 +27,6 @@ export interface Feature {
   onPublished?(context: ServerContext, trx: Trx, publication: Publication): Promise<void>;
   /** Runs inside an import's transaction, once its titles are saved. May return a line for the summary. */
   onTitlesImported?(context: ServerContext, trx: Trx, records: SourceRecord[]): Promise<string | void>;
-  /** Runs inside the transaction in which a title's status becomes finished. */
-  onTitleFinished?(context: ServerContext, trx: Trx, titleId: string): Promise<void>;
   /** When media added with no time of its own should come out, if this feature knows. */
   releaseTimeOf?(
     context: ServerContext,

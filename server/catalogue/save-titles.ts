@@ -45,10 +45,6 @@ function changesTo(row: TitleRow, columns: Partial<TitleRow>): Partial<TitleRow>
   );
 }
 
-async function announceFinished(context: ServerContext, trx: Trx, titleId: string): Promise<void> {
-  for (const feature of context.features) await feature.onTitleFinished?.(context, trx, titleId);
-}
-
 /** Adds or updates titles, whose external ids must be distinct. What staff have edited stays. */
 export async function saveTitles(
   context: ServerContext,
@@ -96,7 +92,6 @@ export async function saveTitles(
         continue;
       }
       await trx.updateTable('titles').set(changes).where('id', '=', row.id).execute();
-      if (changes.status === 'finished') await announceFinished(context, trx, row.id);
       saved.updated++;
     }
     if (newRows.length > 0) await trx.insertInto('titles').values(newRows).execute();
@@ -108,7 +103,7 @@ export async function saveTitles(
 export function editTitle(context: ServerContext, id: string, fields: TitleFields): Promise<void> {
   return context.db.transaction().execute(async (trx) => {
     await markCatalogueChanged(trx);
-    const query = trx.selectFrom('titles').select(['status', 'staffEdited']).where('id', '=', id);
+    const query = trx.selectFrom('titles').select('staffEdited').where('id', '=', id);
     const row = (await locked(trx, query).executeTakeFirst()) ?? notFound('title');
     const columns = toColumns(fields);
     const staffEdited = withStaffEdits(row.staffEdited, Object.keys(columns));
@@ -117,6 +112,5 @@ export function editTitle(context: ServerContext, id: string, fields: TitleField
       .set({ ...columns, staffEdited })
       .where('id', '=', id)
       .execute();
-    if (fields.status === 'finished' && row.status !== 'finished') await announceFinished(context, trx, id);
   });
 }

@@ -1,4 +1,5 @@
-import { isOneTypoApart, searchKey, searchWords } from '@/rules/search-text';
+import { searchKey, searchWords } from '@/rules/search-text';
+import { Vocabulary } from './vocabulary';
 
 export interface SearchableTitle {
   id: string;
@@ -9,24 +10,21 @@ export interface SearchableTitle {
 
 /** Kinds of match, best first. */
 const RANK = { wholeName: 0, start: 1, words: 2, genre: 3, inside: 4, nameTypo: 5, wordTypo: 6 };
-const MIN_TYPO_LENGTH = 4;
-const MAX_QUERY_WORDS = 12;
 const RANK_STEP = 10_000;
-/** How one word of a query met a name; lower is closer. */
-const HIT = { none: 0, word: 1, genre: 2, typo: 3 };
+const MAX_QUERY_WORDS = 12;
 
-function addTo(lists: Map<string, number[]>, key: string, value: number): void {
-  const list = lists.get(key);
-  if (!list) lists.set(key, [value]);
-  else if (list.at(-1) !== value) list.push(value);
-}
+type Offer = (position: number, rank: number) => void;
 
 /** Names and genres, held in memory so that search is the same on both databases and in any script. */
 export class SearchIndex {
   private readonly ids: string[] = [];
-  private readonly names: { key: string; title: number; isMain: boolean }[] = [];
-  private readonly namesByWord = new Map<string, number[]>();
-  private readonly namesByGenreWord = new Map<string, number[]>();
+  private readonly names: { length: number; title: number; isMain: boolean }[] = [];
+  /** Every name's search key on a line of its own, and where each line starts. */
+  private allNames = '';
+  private readonly starts = [0];
+  private readonly wholeNames = new Vocabulary();
+  private readonly nameWords = new Vocabulary();
+  private readonly genreWords = new Vocabulary();
   private readonly genresByKey = new Map<string, { label: string; titleIds: Set<string> }>();
 
   add({ id, name, altNames, genres }: SearchableTitle): void {
@@ -41,9 +39,14 @@ export class SearchIndex {
     });
     for (const text of new Set([name, ...altNames])) {
       const words = searchWords(text);
-      const position = this.names.push({ key: words.join(''), title, isMain: text === name }) - 1;
-      for (const word of words) addTo(this.namesByWord, word, position);
-      for (const word of genreWords) addTo(this.namesByGenreWord, word, position);
+      const key = words.join('');
+      if (!key) continue;
+      const position = this.names.push({ length: key.length, title, isMain: text === name }) - 1;
+      this.allNames += `${key}\n`;
+      this.starts.push(this.allNames.length);
+      this.wholeNames.add(key, position);
+      for (const word of words) this.nameWords.add(word, position);
+      for (const word of new Set(genreWords)) this.genreWords.add(word, position);
     }
   }
 
@@ -65,47 +68,48 @@ export class SearchIndex {
     const words = searchWords(query);
     const typed = words.join('');
     if (!typed) return [];
-    const hits = this.matchWords([...new Set(words)].slice(0, MAX_QUERY_WORDS));
-    const rankOf = (key: string, hit: number | undefined): number | undefined => {
-      const foundAt = key.indexOf(typed);
-      if (foundAt === 0) return key === typed ? RANK.wholeName : RANK.start;
-      if (hit === HIT.word) return RANK.words;
-      if (hit === HIT.genre) return RANK.genre;
-      if (foundAt > 0) return RANK.inside;
-      const isLongEnough = Math.max(typed.length, key.length) >= MIN_TYPO_LENGTH;
-      if (isLongEnough && isOneTypoApart(typed, key)) return RANK.nameTypo;
-      return hit === HIT.typo ? RANK.wordTypo : undefined;
-    };
-    const scores = new Map<number, number>();
-    this.names.forEach(({ key, title, isMain }, position) => {
-      const rank = rankOf(key, hits[position]);
-      if (rank === undefined) return;
+    const scores = new Float64Array(this.ids.length).fill(Infinity);
+    const offer: Offer = (position, rank) => {
+      const { length, title, isMain } = this.names[position];
       // A name's length says nothing about how well its genre matched.
-      const score = rank * RANK_STEP + (rank === RANK.genre ? 0 : key.length * 2 + (isMain ? 0 : 1));
-      if (score < (scores.get(title) ?? Infinity)) scores.set(title, score);
-    });
-    return [...scores].sort((a, b) => a[1] - b[1]).map(([title]) => this.ids[title]);
+      const score = rank * RANK_STEP + (rank === RANK.genre ? 0 : length * 2 + (isMain ? 0 : 1));
+      // The title rides in the low digits, so that a plain numeric sort is enough.
+      scores[title] = Math.min(scores[title], score * scores.length + title);
+    };
+    this.matchText(typed, offer);
+    this.matchWords([...new Set(words)].slice(0, MAX_QUERY_WORDS), offer);
+    this.wholeNames.forEachOneTypoFrom(typed, (position) => offer(position, RANK.nameTypo));
+
+    const ids: string[] = [];
+    for (const score of scores.filter(Number.isFinite).sort()) ids.push(this.ids[score % scores.length]);
+    return ids;
   }
 
-  /** For each name, the loosest hit among the words, or none if any word missed it. */
-  private matchWords(words: string[]): Uint8Array {
-    const loosest = new Uint8Array(this.names.length).fill(HIT.word);
-    for (const typed of words) {
-      const hits = new Uint8Array(this.names.length);
-      const collect = (vocabulary: Map<string, number[]>, exactHit: number): void =>
-        vocabulary.forEach((positions, word) => {
-          const isExact = word[0] === typed[0] && word.startsWith(typed);
-          if (!isExact && !(typed.length >= MIN_TYPO_LENGTH && isOneTypoApart(typed, word))) return;
-          const hit = isExact ? exactHit : HIT.typo;
-          for (const position of positions) hits[position] = Math.min(hits[position] || hit, hit);
-        });
-      collect(this.namesByWord, HIT.word);
-      collect(this.namesByGenreWord, HIT.genre);
-      for (let position = 0; position < hits.length; position++) {
-        loosest[position] =
-          hits[position] && loosest[position] && Math.max(hits[position], loosest[position]);
-      }
+  /** Names that hold the text anywhere, which also serves scripts that have no spaces. */
+  private matchText(typed: string, offer: Offer): void {
+    let position = 0;
+    for (let at = this.allNames.indexOf(typed); at >= 0; at = this.allNames.indexOf(typed, at + 1)) {
+      while (this.starts[position + 1] <= at) position++;
+      if (at > this.starts[position]) offer(position, RANK.inside);
+      else offer(position, this.names[position].length === typed.length ? RANK.wholeName : RANK.start);
     }
-    return loosest;
+  }
+
+  /** Names that every word meets, in any order, ranked by the word that fits worst. */
+  private matchWords(words: string[], offer: Offer): void {
+    const wordsMet = new Uint8Array(this.names.length);
+    const ranks = new Uint8Array(this.names.length);
+    words.forEach((word, turn) => {
+      // Closer kinds are tried first, and a name counts once for each word.
+      const meetAs = (rank: number) => (position: number) => {
+        if (wordsMet[position] !== turn) return;
+        ranks[position] = Math.max(ranks[position], rank);
+        if (++wordsMet[position] === words.length) offer(position, ranks[position]);
+      };
+      this.nameWords.forEachStartingWith(word, meetAs(RANK.words));
+      this.genreWords.forEachStartingWith(word, meetAs(RANK.genre));
+      this.nameWords.forEachOneTypoFrom(word, meetAs(RANK.wordTypo));
+      this.genreWords.forEachOneTypoFrom(word, meetAs(RANK.wordTypo));
+    });
   }
 }
