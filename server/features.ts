@@ -1,7 +1,9 @@
 import { accountsFeature } from './accounts/feature';
 import { catalogueFeature } from './catalogue/feature';
 import { downloadsFeature } from './downloads/feature';
+import { demoFeature } from './demo/feature';
 import type { Feature } from './feature';
+import { folderImportFeature } from './folder-import/feature';
 import { mediaFeature } from './media/feature';
 import { libraryFeature } from './library/feature';
 import { progressFeature } from './progress/feature';
@@ -14,6 +16,8 @@ export const FEATURES: Feature[] = [
   downloadsFeature,
   catalogueFeature,
   mediaFeature,
+  folderImportFeature,
+  demoFeature,
   progressFeature,
   libraryFeature,
 ];
