@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import ContinueWatching from '@/components/home/ContinueWatching';
+import GenrePicks from '@/components/home/GenrePicks';
 import HeaderLinks from '@/components/home/HeaderLinks';
 import IconButton from '@/components/ui/IconButton';
 import Page from '@/components/ui/Page';
@@ -15,6 +16,7 @@ export default function HomeTab(): ReactNode {
   return (
     <Page title="Home" place="tab" layout="scroll" actions={actions}>
       <ContinueWatching />
+      <GenrePicks />
     </Page>
   );
 }
