@@ -70,18 +70,18 @@ export class SearchIndex {
     if (!typed) return [];
     const scores = new Float64Array(this.ids.length).fill(Infinity);
     const offer: Offer = (position, rank) => {
-      const { length, title, isMain } = this.names[position];
+      const { length, title, isMain } = this.names[position]!;
       // A name's length says nothing about how well its genre matched.
       const score = rank * RANK_STEP + (rank === RANK.genre ? 0 : length * 2 + (isMain ? 0 : 1));
       // The title rides in the low digits, so that a plain numeric sort is enough.
-      scores[title] = Math.min(scores[title], score * scores.length + title);
+      scores[title] = Math.min(scores[title]!, score * scores.length + title);
     };
     this.matchText(typed, offer);
     this.matchWords([...new Set(words)].slice(0, MAX_QUERY_WORDS), offer);
     this.wholeNames.forEachOneTypoFrom(typed, (position) => offer(position, RANK.nameTypo));
 
     const ids: string[] = [];
-    for (const score of scores.filter(Number.isFinite).sort()) ids.push(this.ids[score % scores.length]);
+    for (const score of scores.filter(Number.isFinite).sort()) ids.push(this.ids[score % scores.length]!);
     return ids;
   }
 
@@ -89,9 +89,9 @@ export class SearchIndex {
   private matchText(typed: string, offer: Offer): void {
     let position = 0;
     for (let at = this.allNames.indexOf(typed); at >= 0; at = this.allNames.indexOf(typed, at + 1)) {
-      while (this.starts[position + 1] <= at) position++;
-      if (at > this.starts[position]) offer(position, RANK.inside);
-      else offer(position, this.names[position].length === typed.length ? RANK.wholeName : RANK.start);
+      while (this.starts[position + 1]! <= at) position++;
+      if (at > this.starts[position]!) offer(position, RANK.inside);
+      else offer(position, this.names[position]!.length === typed.length ? RANK.wholeName : RANK.start);
     }
   }
 
@@ -103,8 +103,9 @@ export class SearchIndex {
       // Closer kinds are tried first, and a name counts once for each word.
       const meetAs = (rank: number) => (position: number) => {
         if (wordsMet[position] !== turn) return;
-        ranks[position] = Math.max(ranks[position], rank);
-        if (++wordsMet[position] === words.length) offer(position, ranks[position]);
+        ranks[position] = Math.max(ranks[position]!, rank);
+        wordsMet[position] = turn + 1;
+        if (turn + 1 === words.length) offer(position, ranks[position]);
       };
       this.nameWords.forEachStartingWith(word, meetAs(RANK.words));
       this.genreWords.forEachStartingWith(word, meetAs(RANK.genre));

@@ -26,7 +26,10 @@ const toPlainText = (value: unknown): unknown =>
   typeof value === 'string' && /[<&]/.test(value)
     ? htmlToText(value).replace(/\s*\n\s*\n\s*/g, '\n\n')
     : value;
-const toText = (value: unknown): unknown => (typeof value === 'number' ? String(value) : value);
+const toOneLine = (value: unknown): unknown =>
+  typeof value === 'number' || typeof value === 'string'
+    ? String(value).replace(/[\t\r\n\u00a0 ]+/g, ' ')
+    : value;
 const toLowerCase = (value: unknown): unknown => (typeof value === 'string' ? value.toLowerCase() : value);
 
 /** Checking a zone is slow, and a file names the same few again and again. */
@@ -39,7 +42,7 @@ function isKnownZone(zone: string): boolean {
 const fields = titleFieldsSchema.shape;
 const rowSchema = z.object({
   externalId: z.preprocess(toNumber, externalIdSchema.min(0, 'Negative ids belong to the demo catalogue.')),
-  name: z.preprocess(toText, fields.name.unwrap()),
+  name: z.preprocess(toOneLine, fields.name.unwrap()),
   altNames: z.preprocess(toList, fields.altNames).optional(),
   synopsis: z.preprocess(toPlainText, fields.synopsis).optional(),
   coverUrl: z.string().max(2000).nullish(),
@@ -71,7 +74,7 @@ export function toTitleRecords(records: SourceRecord[]): {
     const earlier = titles.get(externalId);
     titles.set(externalId, {
       externalId,
-      source: records[position],
+      source: records[position]!,
       fields: { ...earlier?.fields, ...given },
       coverUrl: coverUrl === undefined ? earlier?.coverUrl : coverUrl,
     });

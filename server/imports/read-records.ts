@@ -55,6 +55,31 @@ function readJson(text: string): SourceRecord[] {
   return items.map((item, index) => toRecord(item, `Row ${index + 1}`));
 }
 
+function splitRows(text: string, delimiter: string, firstLine: number): string[][] {
+  const split = (allowStrayQuotes: boolean): string[][] =>
+    parse(text, {
+      delimiter,
+      record_delimiter: ['\r\n', '\n', '\r'],
+      from_line: firstLine,
+      ltrim: delimiter !== '\t',
+      relax_quotes: allowStrayQuotes,
+      relax_column_count: true,
+    });
+  try {
+    return split(false);
+  } catch (error) {
+    const { message, records } = error as Error & { records: number };
+    try {
+      // A quote typed inside a name is harmless, unless it swallowed the rows after it.
+      const rows = split(true);
+      if (!rows.some((cells) => cells.some((cell) => /[\r\n]/.test(cell)))) return rows;
+    } catch {
+      // The strict reading names the row better.
+    }
+    return refuse(`Row ${firstLine + records}: ${message}`);
+  }
+}
+
 function readCsv(text: string): SourceRecord[] {
   // Every format has an externalId column, which shows the header's line and its delimiter.
   const lines = text.split(/\r\n|\r|\n/, 50);
@@ -63,22 +88,8 @@ function readCsv(text: string): SourceRecord[] {
   const headerAt = lines.findIndex(isHeader);
   if (headerAt < 0)
     refuse('The file needs a header row with an externalId column, separated by commas, semicolons or tabs.');
-  const delimiter = DELIMITERS.find((candidate) => lines[headerAt].includes(candidate)) ?? ',';
-  let rows: string[][];
-  try {
-    rows = parse(text, {
-      delimiter,
-      record_delimiter: ['\r\n', '\n', '\r'],
-      from_line: headerAt + 1,
-      ltrim: delimiter !== '\t',
-      relax_quotes: true,
-      relax_column_count: true,
-    });
-  } catch (error) {
-    const { message, records } = error as Error & { records: number };
-    return refuse(`Row ${headerAt + records + 1}: ${message}`);
-  }
-  const [header = [], ...body] = rows;
+  const delimiter = DELIMITERS.find((candidate) => lines[headerAt]?.includes(candidate)) ?? ',';
+  const [header = [], ...body] = splitRows(text, delimiter, headerAt + 1);
   const keys = header.map(columnKey);
   const repeated = header.find((_, column) => keys[column] && keys.indexOf(keys[column]) !== column);
   if (repeated) refuse(`The column ${repeated} appears twice.`);

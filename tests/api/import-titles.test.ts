@@ -67,6 +67,7 @@ test.each([
   ['externalId,name\n21,', 'Row 3: name is missing'],
   ['externalId,name\n21,Hello, world', 'Row 3 has 3 cells'],
   ['externalId,name\n21,"Open', 'Row 3: Quote Not Closed'],
+  ['externalId,name\n21,"Open\n22,"Next"', 'Row 3: Invalid Closing Quote'],
   ['externalId,name\n-4,B', 'Row 3: externalId "-4"'],
   ['externalId,name,airingTime\n21,B,30:00', 'Row 3: airingTime "30:00"'],
   ['externalId,name,airingDay\n21,B,0', 'Row 3: airingDay "0"'],
@@ -77,6 +78,11 @@ test.each([
 ])('a bad row changes nothing: %j', async (csv, message) => {
   await expect(load(csv.replace('\n', '\n20,Good\n'))).rejects.toThrow(message);
   expect(await titleOf(20)).toBeUndefined();
+});
+
+test('a name keeps typed quotes and stays on one line', async () => {
+  await load('externalId,name\n25,The "Big"\tWave');
+  expect((await titleOf(25)).name).toBe('The "Big" Wave');
 });
 
 test('another encoding is refused until it is named', async () => {
