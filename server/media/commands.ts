@@ -23,9 +23,11 @@ const addOptions = episodeOptions.extend({
   audio: audioSchema,
   name: z.string().optional(),
   subtitle: z.array(z.string().regex(/^[^=]+=./, 'Use LANG=FILE, such as en=episode.srt.')).default([]),
-  releaseAt: z.iso
-    .datetime({ offset: true, error: 'Use a time with its offset, such as 2027-01-08T15:30:00Z.' })
-    .or(z.iso.datetime({ offset: true, precision: -1 }))
+  releaseAt: z
+    .union(
+      [z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })],
+      'Use a time with its offset, such as 2027-01-08T15:30:00Z.',
+    )
     .transform(Date.parse)
     .optional(),
   encoding: z.string().optional(),
@@ -35,9 +37,9 @@ const addOptions = episodeOptions.extend({
 function readOptions<Schema extends z.ZodType>(schema: Schema, given: unknown): z.output<Schema> {
   const parsed = schema.safeParse(given);
   if (parsed.success) return parsed.data;
-  const [{ path, message }] = parsed.error.issues;
-  const flag = String(path[0]).replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
-  throw new RefusalError('invalid', `--${flag}: ${message}`);
+  const [issue] = parsed.error.issues;
+  const flag = String(issue?.path[0]).replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
+  throw new RefusalError('invalid', `--${flag}: ${issue?.message}`);
 }
 
 async function findTitle({ db }: ServerContext, externalId: number): Promise<{ id: string; name: string }> {
@@ -70,7 +72,7 @@ async function addEpisode(context: ServerContext, file: string, given: unknown):
   const { title: externalId, number, name, subtitle, releaseAt, ...source } = readOptions(addOptions, given);
   const title = await findTitle(context, externalId);
   const subtitles = subtitle.map((pair) => {
-    const [lang, ...path] = pair.split('=');
+    const [lang = '', ...path] = pair.split('=');
     return { lang, file: path.join('=') };
   });
   // Stopping the command also stops ffmpeg and clears its files.

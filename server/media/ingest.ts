@@ -120,9 +120,10 @@ export async function prepareMedia(context: ServerContext, given: MediaSource): 
       if (microseconds && statedSec) onProgress?.(Math.min(1, Number(microseconds) / 1e6 / statedSec));
     };
     await runTool('ffmpeg', encodeArgs(plan), { cwd, signal, onOutput });
-    const picture = await measureRendition(cwd, videoStem(plan.rungs[0]));
-    checkLength(picture.durationSec, statedSec);
-    const durationSec = Math.max(1, Math.round(picture.durationSec));
+    const pictures = await Promise.all(plan.rungs.map((rung) => measureRendition(cwd, videoStem(rung))));
+    const shortestSec = Math.min(...pictures.map((picture) => picture.durationSec));
+    checkLength(shortestSec, statedSec);
+    const durationSec = Math.max(1, Math.round(shortestSec));
     const subtitles = await writeSubtitles(cwd, [...separate, ...embedded.texts], durationSec);
     await writeMasters(cwd, plan, subtitles);
     await flushFolder(cwd);

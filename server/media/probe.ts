@@ -54,7 +54,7 @@ export function tracksOf(source: Source, type: 'video' | 'audio' | 'subtitle'): 
 
 /** Reads `16:9` or `24000/1001`; undefined for ffprobe's ways of saying "unknown". */
 export function ratioOf(text = ''): number | undefined {
-  const [above, below] = text.split(/[:/]/).map(Number);
+  const [above = 0, below = 0] = text.split(/[:/]/).map(Number);
   return above > 0 && below > 0 ? above / below : undefined;
 }
 

@@ -39,5 +39,5 @@ export function chooseSounds(source: Source, audio: Audio, dubSource?: Source): 
     return [sub, soundOf('dub', 1, dub)];
   }
   const english = tracks.find(isEnglish);
-  return english && !isEnglish(original) ? [sub, soundOf('dub', 0, english)] : [sub];
+  return english && original && !isEnglish(original) ? [sub, soundOf('dub', 0, english)] : [sub];
 }
