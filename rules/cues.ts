@@ -39,8 +39,8 @@ function toSeconds(stamp: string): number {
 
 /** Reads a `start --> end` line of WebVTT or SRT, forgiving short or missing fractions. */
 export function readTiming(line: string): Omit<Cue, 'spans'> | undefined {
-  const [, start, end, settings] = TIMING.exec(line) ?? [];
-  if (!start) return undefined;
+  const [, start, end, settings = ''] = TIMING.exec(line) ?? [];
+  if (!start || !end) return undefined;
   const [, position, percent] = /\bline:(-?[\d.]+)(%?)/.exec(settings) ?? [];
   const top = position !== undefined && isNearTop(Number(position), percent === '%');
   return { startSec: toSeconds(start), endSec: toSeconds(end), top };

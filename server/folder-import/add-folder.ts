@@ -5,6 +5,7 @@ import { prepareMedia } from '@/server/media/ingest';
 import { publishEpisodes, type NewEpisode } from '@/server/media/publish';
 import { toInstant } from '@/rules/time';
 import { RefusalError } from '@/types/refusal';
+import type { KnownTitle } from './match-title';
 import { planFolder, type PlannedEpisode } from './plan-folder';
 
 export interface FolderOptions {
@@ -46,6 +47,7 @@ async function isStored({ db }: ServerContext, { title, number, audio }: Planned
 async function addTitleEpisodes(
   context: ServerContext,
   folder: string,
+  title: KnownTitle,
   planned: PlannedEpisode[],
   { encoding, signal, print }: FolderOptions,
 ): Promise<number> {
@@ -62,7 +64,6 @@ async function addTitleEpisodes(
       print(`Failed: ${relative(folder, file)}: ${error.message}`);
     }
   }
-  const { title } = planned[0];
   for (const { number, audio, heldUntil } of await publishEpisodes(context, title.id, episodes)) {
     if (heldUntil)
       print(`${title.name}, episode ${number} (${audio}) is held until ${toInstant(heldUntil)}.`);
@@ -90,7 +91,7 @@ export async function addFolder(context: ServerContext, path: string, options: F
   for (const title of new Set(fresh.map((episode) => episode.title))) {
     const planned = fresh.filter((episode) => episode.title === title);
     if (dryRun) planned.forEach((episode) => print(describe(folder, episode)));
-    else failed += await addTitleEpisodes(context, folder, planned, options);
+    else failed += await addTitleEpisodes(context, folder, title, planned, options);
   }
   const added = `${dryRun ? 'Would add' : 'Added'} ${fresh.length - failed}`;
   print(`${added}; already there: ${episodes.length - fresh.length}; not matched: ${unmatched.length}.`);

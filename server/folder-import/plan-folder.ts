@@ -30,10 +30,11 @@ function matchVideo(
   const named = readFileName(file);
   if (!named) return 'its name gives no single episode number';
   const titles = findTitles(named);
-  if (titles.length === 1)
-    return { file, title: titles[0], number: named.number, audio: named.audio, subtitles: [] };
+  const [title] = titles;
+  if (title && titles.length === 1)
+    return { file, title, number: named.number, audio: named.audio, subtitles: [] };
   if (titles.length > 1) {
-    const choices = titles.map((title) => `${title.name} [anilist-${title.externalId}]`).join(' or ');
+    const choices = titles.map(({ name, externalId }) => `${name} [anilist-${externalId}]`).join(' or ');
     return `it could be ${choices}; put that tag in the name of the file or its folder`;
   }
   if (named.externalId !== undefined) return `no title has the id ${named.externalId}`;
@@ -50,7 +51,7 @@ function attachSubtitles(file: string, videos: string[], episodes: PlannedEpisod
     .sort((one, other) => other.length - one.length);
   const episode = episodes.find((candidate) => stemOf(candidate.file) === videoStem);
   if (!episode) return 'no matched video beside it has the same name';
-  const suffix = stem.slice(videoStem.length + 1);
+  const suffix = stem.slice(stemOf(episode.file).length + 1);
   const lang = subtitleLanguage(suffix);
   if (!lang) return `"${suffix}" is not a language`;
   if (episode.subtitles.some((track) => track.lang === lang))
@@ -71,9 +72,11 @@ export function planFolder(files: string[], titles: KnownTitle[]): FolderPlan {
     else slots.set(slotOf(match), [...(slots.get(slotOf(match)) ?? []), match]);
   }
   for (const rivals of slots.values()) {
-    const reason = `${rivals.length} files are episode ${rivals[0].number} of ${rivals[0].title.name}`;
-    if (rivals.length === 1) plan.episodes.push(rivals[0]);
-    else plan.unmatched.push(...rivals.map(({ file }) => ({ file, reason })));
+    for (const episode of rivals) {
+      const reason = `${rivals.length} files are episode ${episode.number} of ${episode.title.name}`;
+      if (rivals.length === 1) plan.episodes.push(episode);
+      else plan.unmatched.push({ file: episode.file, reason });
+    }
   }
   for (const file of files.filter((candidate) => SUBTITLES.test(candidate))) {
     const reason = attachSubtitles(file, videos, plan.episodes);

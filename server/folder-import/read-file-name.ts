@@ -42,11 +42,11 @@ export function readFileName(path: string): NamedEpisode | undefined {
   if (!found || SECOND_EPISODE.test(found.rest ?? '')) return undefined;
 
   const folders = dir.split(sep).reverse();
-  const folderSeason = SEASON_FOLDER.exec(folders[0])?.[1];
+  const folderSeason = SEASON_FOLDER.exec(folders[0] ?? '')?.[1];
   const showFolder = folders[folderSeason ? 1 : 0] ?? '';
   const externalId = /\[anilist-(-?\d+)\]/i.exec(name + showFolder)?.[1];
   return {
-    show: found.show.replace(/[\s.–-]+$/, '') || withoutTags(showFolder),
+    show: found.show?.replace(/[\s.–-]+$/, '') || withoutTags(showFolder),
     season: Number(found.season ?? folderSeason ?? 1),
     number: Number(found.number),
     audio: DUB_TAG.test(name) || DUB_TAG.test(showFolder) ? 'dub' : 'sub',
