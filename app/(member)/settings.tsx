@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import SignOutRow from '@/components/account/SignOutRow';
 import ThemeChooser from '@/components/account/ThemeChooser';
+import DownloadSettingsRows from '@/components/downloads/DownloadSettingsRows';
 import Avatar from '@/components/ui/Avatar';
 import MenuRow from '@/components/ui/MenuRow';
 import Page from '@/components/ui/Page';
@@ -27,6 +28,7 @@ export default function SettingsPage(): ReactNode {
         value={account.episodeAlerts}
         onChange={(episodeAlerts) => save({ episodeAlerts })}
       />
+      <DownloadSettingsRows />
       <SectionHeading title="Account" />
       <MenuRow leading={<Avatar member={account} />} title={account.username} detail={account.email} />
       <SignOutRow />
