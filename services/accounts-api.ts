@@ -1,6 +1,13 @@
 import type { z } from 'zod';
 import { accountEndpoints } from '@/types/accounts';
-import type { Account, Newcomer, Preferences, signInSchema, signUpSchema } from '@/types/accounts';
+import type {
+  Account,
+  Newcomer,
+  newPasswordSchema,
+  Preferences,
+  signInSchema,
+  signUpSchema,
+} from '@/types/accounts';
 import { callApi } from './api';
 import { deviceTimeZone } from './device/time-zone';
 import { storeAccount, storeSignIn } from './session';
@@ -30,4 +37,8 @@ export function fetchAccount(): Promise<Account> {
 
 export async function savePreferences(body: Partial<Preferences>): Promise<void> {
   await storeAccount(await callApi(accountEndpoints.updateMe, { body }));
+}
+
+export async function setPassword(body: z.input<typeof newPasswordSchema>): Promise<void> {
+  await storeAccount(await callApi(accountEndpoints.setPassword, { body }));
 }

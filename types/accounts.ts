@@ -33,6 +33,12 @@ export const signInSchema = z.object({
   password: z.string().min(1, 'Enter your password.').max(200),
 });
 
+/** `currentPassword` is needed only where the account has one. */
+export const newPasswordSchema = z.object({
+  currentPassword: z.string().max(200).optional(),
+  password: passwordSchema,
+});
+
 export const themeSchema = z.enum(['light', 'dark', 'system']);
 export type ThemeChoice = z.infer<typeof themeSchema>;
 
@@ -126,6 +132,13 @@ export const accountEndpoints = {
   }),
   signOut: endpoint({ method: 'POST', path: '/auth/logout', summary: 'End this sign-in' }),
   me: endpoint({ method: 'GET', path: '/me', summary: 'The signed-in account', response: accountSchema }),
+  setPassword: endpoint({
+    method: 'PUT',
+    path: '/me/password',
+    summary: 'Set a password, and end the other sign-ins',
+    body: newPasswordSchema,
+    response: accountSchema,
+  }),
   updateMe: endpoint({
     method: 'PATCH',
     path: '/me',

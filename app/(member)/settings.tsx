@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import PasswordRow from '@/components/account/PasswordRow';
 import SignOutRow from '@/components/account/SignOutRow';
 import ThemeChooser from '@/components/account/ThemeChooser';
 import DownloadSettingsRows from '@/components/downloads/DownloadSettingsRows';
@@ -31,6 +32,7 @@ export default function SettingsPage(): ReactNode {
       <DownloadSettingsRows />
       <SectionHeading title="Account" />
       <MenuRow leading={<Avatar member={account} />} title={account.username} detail={account.email} />
+      <PasswordRow />
       <SignOutRow />
     </Page>
   );

@@ -2,7 +2,7 @@ import type { ServerContext } from '@/server/context';
 import type { Router } from '@/server/http/router';
 import { accountEndpoints } from '@/types/accounts';
 import { redeemMagicLink, sendMagicLink } from './magic-links';
-import { hashPassword, userWithPassword } from './passwords';
+import { hashPassword, setPassword, userWithPassword } from './passwords';
 import { endSession, refreshSession, startSession } from './sessions';
 import { announceAccount, createUser, loadUser, savePreferences, toAccount } from './users';
 
@@ -28,6 +28,10 @@ export function accountRoutes(router: Router, context: ServerContext): void {
   );
   router.handle(accountEndpoints.signOut, ({ caller }) => endSession(context, caller.sessionId));
   router.handle(accountEndpoints.me, async ({ caller }) => toAccount(context, await loadUser(db, caller.id)));
+  router.handle(accountEndpoints.setPassword, async ({ caller, body }) => {
+    await setPassword(context, caller, body.password, body.currentPassword);
+    return announceAccount(context, caller.id);
+  });
   router.handle(accountEndpoints.updateMe, async ({ caller, body }) => {
     await savePreferences(db, caller.id, body);
     return announceAccount(context, caller.id);

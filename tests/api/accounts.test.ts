@@ -109,3 +109,14 @@ test('password guesses are limited', async () => {
   await limited.close();
   expect(statuses.filter((status) => status === 429)).toHaveLength(1);
 });
+
+test('a new password needs the current one, and ends the other sign-ins', async () => {
+  const user = await server.signUp();
+  const other = (await post('/auth/login', { email: user.email, password: PASSWORD })).body;
+  const password = 'a different password';
+  expect((await user.call('PUT', '/me/password', { password })).body.field).toBe('currentPassword');
+  await user.put('/me/password', { password, currentPassword: PASSWORD });
+  expect((await clientFor(server.url, other.accessToken).call('GET', '/me')).status).toBe(401);
+  expect((await user.get('/me')).hasPassword).toBe(true);
+  expect((await post('/auth/login', { email: user.email, password })).status).toBe(200);
+});

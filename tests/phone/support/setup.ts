@@ -28,3 +28,13 @@ jest.mock('expo-video', () => ({
       addListener: jest.fn(() => ({ remove: jest.fn() })),
     }))[0],
 }));
+// Nothing is laid out under Jest, and FlashList draws no rows without sizes.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const sized = (width, height) => () => ({ x: 0, y: 0, width, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: sized(390, 844),
+    measureFirstChildLayout: sized(390, 844),
+    measureItemLayout: sized(100, 100),
+  };
+});
