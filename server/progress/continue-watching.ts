@@ -1,100 +1,120 @@
+import { sql } from 'kysely';
+import { isPastThreshold, isUnderWay } from '@/rules/progress';
 import { toInstant } from '@/rules/time';
 import { loadTitleSummaries } from '@/server/catalogue/title-summaries';
-import type { ServerContext } from '@/server/context';
-import type { Db } from '@/server/db/schema';
+import { perContext, type ServerContext } from '@/server/context';
+import { precompiled } from '@/server/db/portable';
+import { toFlag, type Db } from '@/server/db/schema';
 import { toEpisodeSummary } from '@/server/media/episode-summaries';
 import { titleProgressChanged, type Viewing } from '@/types/progress';
 import { notFound } from '@/types/refusal';
+import { loadTitlePlaces, type Place } from './places';
 
 const SHELF_SIZE = 30;
-/** Titles looked into at a time. Most viewers fill the shelf from the first lot. */
-const FIRST_LOT = 60;
-const LATER_LOT = 500;
 
-/** The titles under way and not dismissed since, last watched first. */
-async function recentTitleIds(db: Db, userId: string): Promise<string[]> {
-  const latest = db
-    .selectFrom('progress')
-    .select((eb) => ['titleId', eb.fn.max('activeAt').as('activeAt')])
-    .where('userId', '=', userId)
-    .groupBy('titleId');
-  const rows = await db
-    .selectFrom(latest.as('latest'))
-    .leftJoin('dismissedTitles as dismissed', (join) =>
-      join.onRef('dismissed.titleId', '=', 'latest.titleId').on('dismissed.userId', '=', userId),
-    )
-    .select('latest.titleId')
-    .where((eb) => eb('latest.activeAt', '>', eb.fn.coalesce('dismissed.dismissedAt', eb.lit(0))))
-    .orderBy('latest.activeAt', 'desc')
+const advanceQuery = perContext(({ db }) =>
+  precompiled(
+    db
+      .insertInto('titleBookmarks')
+      .values({ userId: '', titleId: '', episodeNumber: 0, atEnd: 0, activeAt: 0 })
+      .onConflict((conflict) =>
+        conflict
+          .columns(['userId', 'titleId'])
+          .doUpdateSet(({ ref }) => ({
+            episodeNumber: ref('excluded.episodeNumber'),
+            atEnd: ref('excluded.atEnd'),
+            activeAt: ref('excluded.activeAt'),
+          }))
+          // Episodes marked together share a stamp, and the last of them counts.
+          .where(
+            sql<boolean>`(excluded."activeAt", excluded."episodeNumber")
+              >= ("titleBookmarks"."activeAt", "titleBookmarks"."episodeNumber")`,
+          ),
+      ),
+  ),
+);
+
+/** Puts the title's bookmark in this episode, unless it is in one that was played later. */
+export async function advanceBookmark(
+  context: ServerContext,
+  db: Db,
+  { userId, episodeNumber, progress }: Place,
+): Promise<void> {
+  if (!isUnderWay(progress)) return;
+  const atEnd = toFlag(isPastThreshold(progress.positionSec, progress.durationSec));
+  await advanceQuery(context)(
+    db,
+    userId,
+    progress.titleId,
+    episodeNumber,
+    atEnd,
+    Date.parse(progress.updatedAt),
+  );
+}
+
+/** For after marking, which can send the bookmark back to an episode that was played earlier. */
+export async function rebuildBookmark(
+  context: ServerContext,
+  db: Db,
+  userId: string,
+  titleId: string,
+): Promise<void> {
+  await db
+    .updateTable('titleBookmarks')
+    .set({ activeAt: 0 })
+    .where((eb) => eb.and({ userId, titleId }))
     .execute();
-  return rows.map(({ titleId }) => titleId);
+  const latest = (await loadTitlePlaces(db, userId, titleId))
+    .filter(({ progress }) => isUnderWay(progress))
+    .sort((a, b) => Date.parse(a.progress.updatedAt) - Date.parse(b.progress.updatedAt))
+    .at(-1);
+  if (latest) await advanceBookmark(context, db, latest);
 }
 
 /** For each title, the episode last played, or the one after it if that was played to its end. */
-const episodesToPlay = (db: Db, userId: string, titleIds: string[]) =>
-  db
-    .selectFrom('titles')
-    .innerJoin('progress as last', (join) =>
-      join.on('last.userId', '=', userId).on('last.episodeId', '=', (eb) =>
-        eb
-          .selectFrom('progress as played')
-          .innerJoin('episodes as seen', 'seen.id', 'played.episodeId')
-          .select('played.episodeId')
-          .where('played.userId', '=', userId)
-          .whereRef('played.titleId', '=', 'titles.id')
-          .orderBy('played.activeAt', 'desc')
-          // Episodes marked together share a stamp.
-          .orderBy('seen.number', 'desc')
-          .limit(1),
-      ),
-    )
-    .innerJoin('episodes as lastEpisode', 'lastEpisode.id', 'last.episodeId')
+export async function listContinueWatching(context: ServerContext, userId: string): Promise<Viewing[]> {
+  const rows = await context.db
+    .selectFrom('titleBookmarks as bookmark')
     .innerJoin('episodes', (join) =>
       join.on('episodes.id', '=', (eb) =>
         eb
-          .case()
-          .when('last.atEnd', '=', 0)
-          .then(eb.ref('last.episodeId'))
-          .else(
-            eb
-              .selectFrom('episodes as next')
-              .select('next.id')
-              .whereRef('next.titleId', '=', 'titles.id')
-              .whereRef('next.number', '>', 'lastEpisode.number')
-              .orderBy('next.number')
-              .limit(1),
+          .selectFrom('episodes as next')
+          .select('next.id')
+          .whereRef('next.titleId', '=', 'bookmark.titleId')
+          .whereRef('next.number', '>=', 'bookmark.episodeNumber')
+          .where(({ or, eb: compare, ref }) =>
+            or([
+              compare('bookmark.atEnd', '=', 0),
+              compare('next.number', '>', ref('bookmark.episodeNumber')),
+            ]),
           )
-          .end(),
+          .orderBy('next.number')
+          .limit(1),
       ),
     )
-    .leftJoin('progress as saved', (join) =>
-      join.onRef('saved.episodeId', '=', 'episodes.id').on('saved.userId', '=', userId),
+    .leftJoin('progress', (join) =>
+      join.onRef('progress.episodeId', '=', 'episodes.id').on('progress.userId', '=', userId),
     )
     .selectAll('episodes')
-    .select(['last.activeAt', 'saved.positionSec', 'saved.atEnd', 'saved.completed'])
-    .where('titles.id', 'in', titleIds)
-    .orderBy('last.activeAt', 'desc')
-    .orderBy('titles.id')
+    .select(['bookmark.activeAt', 'progress.positionSec', 'progress.completed'])
+    .where('bookmark.userId', '=', userId)
+    .whereRef('bookmark.activeAt', '>', 'bookmark.dismissedAt')
+    .orderBy('bookmark.activeAt', 'desc')
+    .orderBy('bookmark.titleId')
+    .limit(SHELF_SIZE)
     .execute();
-
-export async function listContinueWatching(context: ServerContext, userId: string): Promise<Viewing[]> {
-  const waiting = await recentTitleIds(context.db, userId);
-  const found: Awaited<ReturnType<typeof episodesToPlay>> = [];
-  for (let lot = FIRST_LOT; waiting.length > 0 && found.length < SHELF_SIZE; lot = LATER_LOT) {
-    found.push(...(await episodesToPlay(context.db, userId, waiting.splice(0, lot))));
-  }
-  const rows = found.slice(0, SHELF_SIZE);
   const titles = await loadTitleSummaries(
     context,
     rows.map(({ titleId }) => titleId),
   );
   return rows.flatMap((row) => {
     const title = titles.get(row.titleId);
+    const positionSec = row.positionSec ?? 0;
     if (!title) return [];
     return {
       title,
       episode: toEpisodeSummary(row),
-      positionSec: row.atEnd === 0 ? Math.min(row.positionSec ?? 0, row.durationSec) : 0,
+      positionSec: isPastThreshold(positionSec, row.durationSec) ? 0 : positionSec,
       completed: row.completed === 1,
       updatedAt: toInstant(row.activeAt),
     };
@@ -107,16 +127,17 @@ export async function dismissTitle(
   titleId: string,
   dismissedAt: number,
 ): Promise<void> {
-  if (!(await db.selectFrom('titles').select('id').where('id', '=', titleId).executeTakeFirst()))
-    notFound('title');
+  const title = await db.selectFrom('titles').select('id').where('id', '=', titleId).executeTakeFirst();
+  if (!title) notFound('title');
+  // The row is made if need be, because a dismissal can arrive before the playback that it follows.
   await db
-    .insertInto('dismissedTitles')
-    .values({ userId, titleId, dismissedAt })
+    .insertInto('titleBookmarks')
+    .values({ userId, titleId, episodeNumber: 0, atEnd: 0, activeAt: 0, dismissedAt })
     .onConflict((conflict) =>
       conflict
         .columns(['userId', 'titleId'])
         .doUpdateSet({ dismissedAt })
-        .where('dismissedTitles.dismissedAt', '<', dismissedAt),
+        .where('titleBookmarks.dismissedAt', '<', dismissedAt),
     )
     .execute();
   realtime.toUsers(userId, titleProgressChanged, { titleId });

@@ -1,4 +1,4 @@
-import { blankProgress, isPastThreshold, isUnderWay } from '@/rules/progress';
+import { blankProgress } from '@/rules/progress';
 import { toInstant } from '@/rules/time';
 import { perContext, type ServerContext } from '@/server/context';
 import { precompiled } from '@/server/db/portable';
@@ -20,8 +20,6 @@ const CHANGING_COLUMNS = [
   'resetAt',
   'deviceId',
   'displacedSec',
-  'atEnd',
-  'activeAt',
   'playedAt',
   'xpDate',
 ] as const;
@@ -53,27 +51,23 @@ function toPlace(userId: string, row: PlaceRow): Place {
   return { userId, episodeNumber: row.number, progress, playedAt: row.playedAt, xpDate: row.xpDate };
 }
 
-export function toProgressRow({ userId, progress, playedAt, xpDate }: Place): ProgressRow {
-  const updatedAt = Date.parse(progress.updatedAt);
+function toProgressRow({ userId, progress, playedAt, xpDate }: Place): ProgressRow {
   return {
     userId,
     episodeId: progress.episodeId,
-    titleId: progress.titleId,
     positionSec: progress.positionSec,
     completed: toFlag(progress.completed),
-    updatedAt,
+    updatedAt: Date.parse(progress.updatedAt),
     completedAt: progress.completedAt === null ? null : Date.parse(progress.completedAt),
     resetAt: progress.resetAt === null ? null : Date.parse(progress.resetAt),
     deviceId: progress.deviceId,
     displacedSec: progress.displacedSec,
-    atEnd: toFlag(isPastThreshold(progress.positionSec, progress.durationSec)),
-    activeAt: isUnderWay(progress) ? updatedAt : 0,
     playedAt,
     xpDate,
   };
 }
 
-const ALL_COLUMNS = ['userId', 'episodeId', 'titleId', ...CHANGING_COLUMNS] as const;
+const ALL_COLUMNS = ['userId', 'episodeId', ...CHANGING_COLUMNS] as const;
 
 const hotQueries = perContext(({ db }) => ({
   load: precompiled(selectPlaces(db, '').where('episodes.id', '=', '')),

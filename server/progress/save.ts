@@ -14,6 +14,7 @@ import {
   type WatchedMark,
 } from '@/types/progress';
 import { notFound, RefusalError } from '@/types/refusal';
+import { advanceBookmark, rebuildBookmark } from './continue-watching';
 import { commitFor } from './group-commit';
 import { loadPlace, loadTitlePlaces, storePlace } from './places';
 import { rewardCompletions } from './rewards';
@@ -65,7 +66,9 @@ export async function savePosition(
     );
     const stamp = Date.parse(write.updatedAt);
     const playedAt = Math.max(before.playedAt ?? 0, stamp);
-    await storePlace(context, trx, { ...before, progress, playedAt, xpDate });
+    const after = { ...before, progress, playedAt, xpDate };
+    await storePlace(context, trx, after);
+    await advanceBookmark(context, trx, after);
     const started = await moveOnStart(context, trx, before, stamp);
     const ended = await moveOnCompletion(trx, before, progress);
     return { progress, accountChanged, moved: started || ended };
@@ -102,6 +105,7 @@ export async function markWatched(
       const ended = before === places.at(-1) && (await moveOnCompletion(trx, before, progress));
       outcome.moved ||= started || ended;
     }
+    await rebuildBookmark(context, trx, userId, titleId);
     return outcome;
   });
   const last = marked.at(-1);

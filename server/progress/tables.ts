@@ -1,10 +1,10 @@
-import { belongsTo, required } from '@/server/db/columns';
+import type { Generated } from 'kysely';
+import { belongsTo, defaulting, required } from '@/server/db/columns';
 import type { Db, Flag } from '@/server/db/schema';
 
 export interface ProgressRow {
   userId: string;
   episodeId: string;
-  titleId: string;
   positionSec: number;
   completed: Flag;
   updatedAt: number;
@@ -12,14 +12,23 @@ export interface ProgressRow {
   resetAt: number | null;
   deviceId: string | null;
   displacedSec: number | null;
-  /** Whether the position itself is past the threshold; a rewatch is completed but not at the end. */
-  atEnd: Flag;
-  /** `updatedAt`, or 0 after "Mark unwatched". Orders Continue Watching. */
-  activeAt: number;
   /** The last real playback, which marking is not. Orders the history. */
   playedAt: number | null;
   /** The local day that this episode's XP counts for. */
   xpDate: string | null;
+}
+
+/** Where a viewer last was in a title, kept beside `progress` so that Home never reads a long history. */
+interface TitleBookmarksTable {
+  userId: string;
+  titleId: string;
+  /** A number, not an id, so that the bookmark outlives a removed episode. */
+  episodeNumber: number;
+  /** Whether the position itself is past the threshold; a rewatch is completed but not at the end. */
+  atEnd: Flag;
+  /** 0 when no episode is under way. */
+  activeAt: number;
+  dismissedAt: Generated<number>;
 }
 
 declare module '@/server/db/schema' {
@@ -27,7 +36,7 @@ declare module '@/server/db/schema' {
     progress: ProgressRow;
     /** A local day with a completion, and how many episodes earned their XP on it. */
     watchDays: { userId: string; date: string; firstCompletions: number };
-    dismissedTitles: { userId: string; titleId: string; dismissedAt: number };
+    titleBookmarks: TitleBookmarksTable;
     /** Viewers who completed the latest episode of a title that was not finished at the time. */
     caughtUpTitles: { userId: string; titleId: string };
   }
@@ -38,7 +47,6 @@ export async function up(db: Db): Promise<void> {
     .createTable('progress')
     .addColumn('userId', 'text', belongsTo('users'))
     .addColumn('episodeId', 'text', belongsTo('episodes'))
-    .addColumn('titleId', 'text', required)
     .addColumn('positionSec', 'integer', required)
     .addColumn('completed', 'integer', required)
     .addColumn('updatedAt', 'bigint', required)
@@ -46,18 +54,12 @@ export async function up(db: Db): Promise<void> {
     .addColumn('resetAt', 'bigint')
     .addColumn('deviceId', 'text')
     .addColumn('displacedSec', 'integer')
-    .addColumn('atEnd', 'integer', required)
-    .addColumn('activeAt', 'bigint', required)
     .addColumn('playedAt', 'bigint')
     .addColumn('xpDate', 'text')
     // Episode first, so that the key also serves the cascade when an episode is removed.
     .addPrimaryKeyConstraint('oneProgressPerEpisode', ['episodeId', 'userId'])
     .execute();
-  await db.schema
-    .createIndex('progressByTitle')
-    .on('progress')
-    .columns(['userId', 'titleId', 'activeAt'])
-    .execute();
+  await db.schema.createIndex('progressByUser').on('progress').column('userId').execute();
   await db.schema
     .createTable('watchDays')
     .addColumn('userId', 'text', belongsTo('users'))
@@ -66,11 +68,14 @@ export async function up(db: Db): Promise<void> {
     .addPrimaryKeyConstraint('oneRowPerWatchDay', ['userId', 'date'])
     .execute();
   await db.schema
-    .createTable('dismissedTitles')
+    .createTable('titleBookmarks')
     .addColumn('userId', 'text', belongsTo('users'))
     .addColumn('titleId', 'text', belongsTo('titles'))
-    .addColumn('dismissedAt', 'bigint', required)
-    .addPrimaryKeyConstraint('oneDismissalPerTitle', ['userId', 'titleId'])
+    .addColumn('episodeNumber', 'double precision', required)
+    .addColumn('atEnd', 'integer', required)
+    .addColumn('activeAt', 'bigint', required)
+    .addColumn('dismissedAt', 'bigint', defaulting(0))
+    .addPrimaryKeyConstraint('oneBookmarkPerTitle', ['userId', 'titleId'])
     .execute();
   await db.schema
     .createTable('caughtUpTitles')
