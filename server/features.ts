@@ -7,6 +7,7 @@ import { folderImportFeature } from './folder-import/feature';
 import { mediaFeature } from './media/feature';
 import { libraryFeature } from './library/feature';
 import { progressFeature } from './progress/feature';
+import { scheduleFeature } from './schedule/feature';
 import { storageFeature } from './storage/feature';
 
 // prettier-ignore
@@ -20,4 +21,5 @@ export const FEATURES: Feature[] = [
   demoFeature,
   progressFeature,
   libraryFeature,
+  scheduleFeature,
 ];

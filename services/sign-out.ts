@@ -3,6 +3,7 @@ import { clearAccountStorage } from './account-storage';
 import { callApi } from './api';
 import { reportError } from './crash-reports';
 import { eraseDownloads } from './downloads/account-downloads';
+import { clearNotifications } from './reminders';
 import { dropTokens, sessionState } from './session';
 
 const TELL_SERVER_WITHIN_MS = 3000;
@@ -11,6 +12,7 @@ const TELL_SERVER_WITHIN_MS = 3000;
 // prettier-ignore
 const DEVICE_CLEAN_UPS: ((userId: string) => Promise<void>)[] = [
   eraseDownloads,
+  clearNotifications,
 ];
 
 /** Ends the sign-in and removes everything of the account from this device. Works offline too. */

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import PlayerLayer from '@/components/player/PlayerLayer';
 import { useAccountSync } from '@/hooks/use-account-sync';
+import { useAlertDelivery } from '@/hooks/use-alert-delivery';
 import { useDownloadRunner } from '@/hooks/use-downloads';
 import { useProgressSync } from '@/hooks/use-progress-sync';
 
@@ -9,5 +10,6 @@ export default function SignedInLayer(): ReactNode {
   useAccountSync();
   useDownloadRunner();
   useProgressSync();
+  useAlertDelivery();
   return <PlayerLayer />;
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 import TitleActions from '@/components/progress/TitleActions';
+import NextEpisodeNote from '@/components/schedule/NextEpisodeNote';
 import Button from '@/components/ui/Button';
 import Label from '@/components/ui/Label';
 import SectionHeading from '@/components/ui/SectionHeading';
@@ -32,6 +33,7 @@ export default function TitleOverview({ title }: TitleOverviewProps): ReactNode 
           )}
         </View>
         <FactsStrip title={title} />
+        <NextEpisodeNote titleId={title.id} />
         <TitleActions title={title} />
         {synopsis ? <Synopsis text={synopsis} /> : null}
         {trailerUrl ? (

@@ -6,6 +6,7 @@ import * as library from '@/server/library/tables';
 import * as media from '@/server/media/tables';
 import * as progress from '@/server/progress/tables';
 import * as relations from '@/server/relations/tables';
+import * as schedule from '@/server/schedule/tables';
 import * as serverFacts from './server-facts';
 
 /** Applied in the order of their names. A released migration never changes: add another. */
@@ -18,4 +19,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '006-library': library,
   '007-relations': relations,
   '010-progress': progress,
+  '020-schedule': schedule,
 };

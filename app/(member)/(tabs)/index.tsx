@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import ContinueWatching from '@/components/home/ContinueWatching';
 import GenrePicks from '@/components/home/GenrePicks';
 import HeaderLinks from '@/components/home/HeaderLinks';
+import TodayShelf from '@/components/schedule/TodayShelf';
 import IconButton from '@/components/ui/IconButton';
 import Page from '@/components/ui/Page';
 
@@ -16,6 +17,7 @@ export default function HomeTab(): ReactNode {
   return (
     <Page title="Home" place="tab" layout="scroll" actions={actions}>
       <ContinueWatching />
+      <TodayShelf />
       <GenrePicks />
     </Page>
   );

@@ -1,0 +1,107 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import CalendarButton from '@/components/schedule/CalendarButton';
+import PermissionHint from '@/components/schedule/PermissionHint';
+import { keyOf } from '@/components/schedule/release-status';
+import ReleaseRow from '@/components/schedule/ReleaseRow';
+import WeekPicker from '@/components/schedule/WeekPicker';
+import Chip from '@/components/ui/Chip';
+import Page from '@/components/ui/Page';
+import QueryList from '@/components/ui/QueryList';
+import { GUTTER, SPACE } from '@/constants/metrics';
+import { useAccount } from '@/hooks/use-account';
+import { useLocalClock } from '@/hooks/use-local-clock';
+import { useWeek } from '@/hooks/use-schedule';
+import type { Audio } from '@/types/common';
+import type { ScheduleItem } from '@/types/schedule';
+
+function openEditor({
+  titleId,
+  titleName,
+  episodes,
+  audio,
+  airsAt,
+  movedTo,
+  state,
+  note,
+}: ScheduleItem): void {
+  const whileListed = state === 'delayed' && !movedTo ? 'postponed' : 'on';
+  const standing = state === 'cancelled' ? state : whileListed;
+  router.push({
+    pathname: '/staff/release',
+    params: {
+      titleId,
+      titleName,
+      episodes: episodes.join(),
+      audio,
+      airsAt: movedTo ?? airsAt,
+      standing,
+      note: note ?? '',
+    },
+  });
+}
+
+export default function SchedulePage(): ReactNode {
+  const clock = useLocalClock();
+  const isStaff = useAccount((account) => account.role === 'staff');
+  const prefersSub = useAccount((account) => account.audio === 'sub');
+  // Until another day is picked, the page follows today across midnight.
+  const [picked, setPicked] = useState<string>();
+  const [showsAll, setShowsAll] = useState(false);
+  const [audio, setAudio] = useState<Audio | undefined>(prefersSub ? 'sub' : undefined);
+  const date = picked ?? clock.today;
+  const week = useWeek(date, { timezone: clock.timeZone, scope: showsAll ? 'all' : 'library', audio });
+  const isEmptyWeek = week.data?.days.every((day) => day.items.length === 0);
+
+  return (
+    <Page title="Schedule" actions={<CalendarButton />}>
+      <View style={styles.controls}>
+        <WeekPicker
+          date={date}
+          today={clock.today}
+          week={week.data}
+          onChange={(day) => setPicked(day === clock.today ? undefined : day)}
+        />
+        <View style={styles.filters}>
+          <Chip label="All airing" checked={showsAll} onPress={() => setShowsAll(!showsAll)} />
+          <Chip
+            label="Sub"
+            checked={audio !== 'dub'}
+            onPress={() => setAudio(audio === 'dub' ? undefined : 'dub')}
+          />
+          <Chip
+            label="Dub"
+            checked={audio !== 'sub'}
+            onPress={() => setAudio(audio === 'sub' ? undefined : 'sub')}
+          />
+        </View>
+      </View>
+      <QueryList
+        query={{ ...week, data: week.data?.days.find((day) => day.date === date)?.items }}
+        extraData={clock}
+        keyExtractor={keyOf}
+        ListHeaderComponent={PermissionHint}
+        renderItem={({ item }) => {
+          const isEditable = isStaff && item.episodes.length > 0 && item.state !== 'released';
+          return (
+            <ReleaseRow item={item} clock={clock} onEdit={isEditable ? () => openEditor(item) : undefined} />
+          );
+        }}
+        empty={{
+          icon: 'calendar-blank-outline',
+          title: isEmptyWeek ? 'Nothing this week' : 'Nothing on this day',
+          detail: isEmptyWeek
+            ? 'Ring the bell of an airing title to follow it.'
+            : 'Days with a dot have releases.',
+          action: showsAll ? undefined : { label: 'See what is airing', onPress: () => setShowsAll(true) },
+        }}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: SPACE.md, paddingHorizontal: GUTTER, paddingBottom: SPACE.md },
+  filters: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+});

@@ -1,0 +1,53 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Button from '@/components/ui/Button';
+import IconButton from '@/components/ui/IconButton';
+import Label from '@/components/ui/Label';
+import SegmentedControl from '@/components/ui/SegmentedControl';
+import { CONTROL_HEIGHT } from '@/constants/metrics';
+import { mondayOf, weekDates } from '@/rules/schedule';
+import { shiftDate } from '@/rules/time';
+import type { ScheduleWeek } from '@/types/schedule';
+
+interface WeekPickerProps {
+  date: string;
+  today: string;
+  week: ScheduleWeek | undefined;
+  onChange(date: string): void;
+}
+
+const write = (date: string, pattern: string): string => format(parseISO(date), pattern);
+
+export default function WeekPicker({ date, today, week, onChange }: WeekPickerProps): ReactNode {
+  const monday = mondayOf(date);
+  const dates = weekDates(date);
+  const segments = dates.map((day, index) => {
+    const count = week?.days[index]?.items.length ?? 0;
+    return {
+      value: day,
+      label: day === today ? 'Today' : write(day, 'EEE'),
+      caption: `${write(day, 'd')}${count > 0 ? ' •' : ''}`,
+      spokenLabel: `${day === today ? 'Today, ' : ''}${write(day, 'EEEE d MMMM')}, ${count} listed`,
+    };
+  });
+  return (
+    <View>
+      <View style={styles.weeks}>
+        <Label size="control" bold style={styles.range}>
+          {write(monday, 'd MMM')} – {write(shiftDate(monday, 6), 'd MMM yyyy')}
+        </Label>
+        {!dates.includes(today) && <Button kind="plain" label="Today" onPress={() => onChange(today)} />}
+        <IconButton icon="chevron-left" label="Previous week" onPress={() => onChange(shiftDate(date, -7))} />
+        <IconButton icon="chevron-right" label="Next week" onPress={() => onChange(shiftDate(date, 7))} />
+      </View>
+      <SegmentedControl label="Day" segments={segments} value={date} onChange={onChange} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  weeks: { flexDirection: 'row', alignItems: 'center', minHeight: CONTROL_HEIGHT },
+  range: { flex: 1 },
+});

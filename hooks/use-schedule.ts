@@ -1,0 +1,62 @@
+import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { setStringAsync } from 'expo-clipboard';
+import { mondayOf } from '@/rules/schedule';
+import {
+  fetchCalendarUrl,
+  fetchUpcoming,
+  fetchWeek,
+  revokeCalendarUrl,
+  toggleBell,
+} from '@/services/schedule-api';
+import type { ScheduleItem, ScheduleWeek, WeekQuery } from '@/types/schedule';
+import { showNotice } from './notices';
+import { useNotificationPermission } from './use-alerts';
+
+export const SCHEDULE_KEY = ['schedule'];
+
+export function useWeek(date: string, options: Omit<WeekQuery, 'week'>): UseQueryResult<ScheduleWeek> {
+  const query = { ...options, week: mondayOf(date) };
+  return useQuery({ queryKey: [...SCHEDULE_KEY, 'week', query], queryFn: () => fetchWeek(query) });
+}
+
+export function useUpcoming(titleId: string): UseQueryResult<ScheduleItem[]> {
+  return useQuery({
+    queryKey: [...SCHEDULE_KEY, 'upcoming', titleId],
+    queryFn: () => fetchUpcoming(titleId),
+  });
+}
+
+export function useBell(item: ScheduleItem): { isOn: boolean; isBlocked: boolean; toggle(): void } {
+  const queryClient = useQueryClient();
+  const { permission, ask } = useNotificationPermission();
+  const change = useMutation({
+    mutationFn: toggleBell,
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: SCHEDULE_KEY }),
+  });
+  const pending =
+    change.isPending && change.variables.titleId === item.titleId ? change.variables : undefined;
+  return {
+    isOn: pending ? !pending.notify : item.notify,
+    isBlocked: permission === 'denied',
+    toggle() {
+      if (pending) return;
+      if (!item.notify && permission !== 'granted') ask();
+      change.mutate(item);
+    },
+  };
+}
+
+export function useCalendarLink(): { copy(): void; revoke(): void } {
+  const copy = useMutation({
+    mutationFn: async () => setStringAsync(await fetchCalendarUrl()),
+    onSuccess: (wasCopied) =>
+      showNotice(
+        wasCopied ? 'Copied. Add it to your calendar as a subscription.' : 'The link could not be copied.',
+      ),
+  });
+  const revoke = useMutation({
+    mutationFn: revokeCalendarUrl,
+    onSuccess: () => showNotice('The old calendar link no longer works.'),
+  });
+  return { copy: () => copy.mutate(), revoke: () => revoke.mutate() };
+}

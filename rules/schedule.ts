@@ -1,0 +1,94 @@
+import { TZDate } from '@date-fns/tz';
+import { DAY_MS, HOUR_MS, localDate, shiftDate } from './time';
+
+/** A release that moves later by more than this is delayed; any other move is a correction. */
+export const CORRECTION_MS = HOUR_MS;
+/** A slot this soon after a known release is that release, a little off its usual time. */
+const SAME_BROADCAST_MS = 12 * HOUR_MS;
+const WEEK_MS = 7 * DAY_MS;
+
+export interface Span {
+  from: number;
+  /** Not itself in the span. */
+  to: number;
+}
+
+export interface Slot {
+  airingDay: number;
+  airingTime: string;
+  timezone: string;
+}
+
+export function mondayOf(date: string): string {
+  return shiftDate(date, -((new Date(date).getUTCDay() + 6) % 7));
+}
+
+export function weekDates(date: string): string[] {
+  const monday = mondayOf(date);
+  return Array.from({ length: 7 }, (_, index) => shiftDate(monday, index));
+}
+
+/** Holds the week of `date` in every zone. `sortIntoDays` then drops what is outside it. */
+export function spanAroundWeek(date: string): Span {
+  const monday = Date.parse(mondayOf(date));
+  return { from: monday - 15 * HOUR_MS, to: monday + WEEK_MS + 13 * HOUR_MS };
+}
+
+/** Asks which day each instant is on, rather than when a day starts: some days have no midnight. */
+export function sortIntoDays<Item extends { airsAt: string }>(
+  items: Item[],
+  date: string,
+  timeZone: string,
+): { date: string; items: Item[] }[] {
+  const days = new Map(weekDates(date).map((day) => [day, [] as Item[]]));
+  for (const item of items) days.get(localDate(Date.parse(item.airsAt), timeZone))?.push(item);
+  return [...days].map(([day, ofDay]) => ({ date: day, items: ofDay }));
+}
+
+/** Hours may run past 23, as broadcasters write them. */
+export function wallClockToInstant(date: string, time: string, timeZone: string): number {
+  const [year = NaN, month = NaN, day = NaN] = date.split('-').map(Number);
+  const [hours = NaN, minutes = 0, seconds = 0] = time.split(':').map(Number);
+  return new TZDate(year, month - 1, day, hours, minutes, seconds, timeZone).getTime();
+}
+
+// Zone arithmetic is slow, and many titles share a slot.
+const slotInstants = new Map<string, number>();
+
+function slotInWeek(slot: Slot, monday: number): number {
+  const key = `${monday} ${slot.airingDay} ${slot.airingTime} ${slot.timezone}`;
+  let instant = slotInstants.get(key);
+  if (instant === undefined) {
+    if (slotInstants.size > 50_000) slotInstants.clear();
+    const date = new Date(monday + (slot.airingDay - 1) * DAY_MS).toISOString().slice(0, 10);
+    instant = wallClockToInstant(date, slot.airingTime, slot.timezone);
+    slotInstants.set(key, instant);
+  }
+  return instant;
+}
+
+/** The Monday, at 00:00 UTC, of the first week whose slot is at or after `instant`. */
+function firstSlotWeek(slot: Slot, instant: number): number {
+  const firstMonday = 4 * DAY_MS;
+  let monday = (Math.floor((instant - firstMonday) / WEEK_MS) - 1) * WEEK_MS + firstMonday;
+  while (slotInWeek(slot, monday) < instant) monday += WEEK_MS;
+  return monday;
+}
+
+/** The weekly slot's guesses within a span, after the last known release and up to the finale. */
+export function projectSlot(
+  slot: Slot,
+  span: Span,
+  last: { episode: number; airsAt: number } | undefined,
+  episodeCount: number | null,
+): { airsAt: number; episode: number | null }[] {
+  const guesses = [];
+  const start = firstSlotWeek(slot, span.from);
+  const resumes = last ? firstSlotWeek(slot, last.airsAt + SAME_BROADCAST_MS) : start;
+  for (let monday = Math.max(start, resumes); slotInWeek(slot, monday) < span.to; monday += WEEK_MS) {
+    const episode = last ? Math.floor(last.episode) + 1 + (monday - resumes) / WEEK_MS : null;
+    if (episode !== null && episodeCount && episode > episodeCount) break;
+    guesses.push({ airsAt: slotInWeek(slot, monday), episode });
+  }
+  return guesses;
+}

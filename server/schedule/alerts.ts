@@ -1,0 +1,101 @@
+import { toInstant } from '@/rules/time';
+import type { Caller } from '@/server/accounts/authenticate';
+import type { ServerContext } from '@/server/context';
+import { readCursor, toPage } from '@/server/db/paging';
+import type { Db } from '@/server/db/schema';
+import type { EpisodeAlert } from '@/types/alerts';
+import type { Paged } from '@/types/common';
+import type { AnnouncementRow } from './tables';
+
+type TitledAnnouncement = AnnouncementRow & { titleName: string; coverKey: string | null };
+
+const PAGE_SIZE = 50;
+/** A device that was away for long gets the newest few as notifications; the list has the rest. */
+const MAX_COLLECTED = 20;
+
+function selectAnnouncements(db: Db) {
+  return db
+    .selectFrom('announcements')
+    .innerJoin('titles', 'titles.id', 'announcements.titleId')
+    .selectAll('announcements')
+    .select(['titles.name as titleName', 'titles.coverKey']);
+}
+
+export function findAnnouncement(db: Db, id: string): Promise<TitledAnnouncement | undefined> {
+  return selectAnnouncements(db).where('announcements.id', '=', id).executeTakeFirst();
+}
+
+function selectAlerts(db: Db, userId: string) {
+  return selectAnnouncements(db)
+    .innerJoin('alerts', 'alerts.announcementId', 'announcements.id')
+    .where('alerts.userId', '=', userId)
+    .orderBy('announcements.createdAt', 'desc')
+    .orderBy('announcements.id', 'desc');
+}
+
+export function toAlert(context: ServerContext, row: TitledAnnouncement): EpisodeAlert {
+  const { id, titleId, titleName, audio } = row;
+  return {
+    id,
+    titleId,
+    titleName,
+    audio,
+    coverUrl: context.media.pictureUrlOf(row.coverKey),
+    episodes: JSON.parse(row.episodes),
+    createdAt: toInstant(row.createdAt),
+  };
+}
+
+export async function listAlerts(
+  context: ServerContext,
+  userId: string,
+  cursor: string | undefined,
+): Promise<Paged<EpisodeAlert>> {
+  const after = readCursor(cursor);
+  let query = selectAlerts(context.db, userId).limit(PAGE_SIZE + 1);
+  if (after) {
+    query = query.where((eb) =>
+      eb(eb.refTuple('announcements.createdAt', 'announcements.id'), '<', eb.tuple(after[0], after[1])),
+    );
+  }
+  return toPage(
+    await query.execute(),
+    PAGE_SIZE,
+    (row) => [row.createdAt, row.id],
+    (row) => toAlert(context, row),
+  );
+}
+
+export async function registerDevice(
+  { db, now }: ServerContext,
+  sessionId: string,
+  device: { token: string; platform: string },
+): Promise<void> {
+  await db
+    .insertInto('pushTokens')
+    .values({ sessionId, ...device, registeredAt: now() })
+    .onConflict((conflict) => conflict.column('sessionId').doUpdateSet(device))
+    .execute();
+}
+
+/** Each sign-in is given each alert once, so an open browser tab does not swallow the phone's. */
+export async function collectAlerts(
+  context: ServerContext,
+  { id, sessionId }: Caller,
+): Promise<EpisodeAlert[]> {
+  const { db } = context;
+  const registeredAt = db.selectFrom('pushTokens').select('registeredAt').where('sessionId', '=', sessionId);
+  const recent = await selectAlerts(db, id)
+    .where('announcements.createdAt', '>=', registeredAt)
+    .limit(MAX_COLLECTED)
+    .execute();
+  if (recent.length === 0) return [];
+  const claimed = await db
+    .insertInto('alertDeliveries')
+    .values(recent.map((row) => ({ sessionId, announcementId: row.id })))
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('announcementId')
+    .execute();
+  const fresh = new Set(claimed.map((row) => row.announcementId));
+  return recent.filter((row) => fresh.has(row.id)).map((row) => toAlert(context, row));
+}

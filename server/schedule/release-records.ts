@@ -1,0 +1,93 @@
+import { TZDate } from '@date-fns/tz';
+import { z } from 'zod';
+import { wallClockToInstant } from '@/rules/schedule';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/rules/time';
+import { toNumber } from '@/server/imports/cells';
+import { parseRecords } from '@/server/imports/parse-records';
+import type { SourceRecord } from '@/server/imports/read-records';
+import { audioSchema, timeZoneSchema, type Audio } from '@/types/common';
+import { episodeNumberSchema, releaseNoteSchema } from '@/types/schedule';
+
+export interface ReleaseRecord {
+  externalId: number;
+  episode: number;
+  audio: Audio;
+  airsAt: number;
+  note?: string | null;
+}
+
+const DATE_TIME =
+  /^(\d{4}-\d\d-\d\d)[T ]([0-2]?\d):([0-5]\d)(?::([0-5]\d)(\.\d+)?)?\s*(Z|UTC|[+-][01]\d(?::?[0-5]\d)?)?$/i;
+const LAST_SECOND = Date.UTC(2200, 0) / SECOND_MS;
+
+function offsetMs(offset: string): number {
+  const [, sign, hours = 0, minutes = 0] = /([+-])(\d\d):?(\d\d)?/.exec(offset) ?? [];
+  return (sign === '-' ? -1 : 1) * (Number(hours) * HOUR_MS + Number(minutes) * MINUTE_MS);
+}
+
+/** The instant, or what is wrong with the text. Only year-first dates are read: 03/04 is two different days. */
+function readInstant(text: string, timeZone: string | null | undefined): number | string {
+  const [, date = '', hours, minutes, seconds = '00', fraction = '0', offset] = DATE_TIME.exec(text) ?? [];
+  if (!z.iso.date().safeParse(date).success)
+    return 'Write a real date, year first, such as 2027-01-08T15:30+09:00.';
+  if (!offset && !timeZone) return 'Add an offset such as +09:00, or a timezone column.';
+  const time = `${hours}:${minutes}:${seconds}`;
+  const wallClock = wallClockToInstant(date, time, 'UTC') + Math.round(Number(fraction) * SECOND_MS);
+  if (offset || !timeZone) return wallClock - offsetMs(offset ?? 'Z');
+
+  const zoneOffsetAt = (instant: number): number =>
+    -new TZDate(instant, timeZone).getTimezoneOffset() * MINUTE_MS;
+  const offsets = new Set([-24, 24].map((shift) => zoneOffsetAt(wallClock + shift * HOUR_MS)));
+  const [only, ...others] = [...offsets].filter((one) => zoneOffsetAt(wallClock - one) === one);
+  if (only === undefined || others.length > 0)
+    return 'The clocks change then, so add an offset such as -05:00.';
+  return wallClock - only;
+}
+
+const externalIdSchema = z.preprocess(toNumber, z.int32('Use a whole number.'));
+
+const rowSchema = z
+  .object({
+    externalId: externalIdSchema,
+    episode: z.preprocess(toNumber, episodeNumberSchema),
+    audio: z.preprocess((value) => String(value ?? 'sub').toLowerCase(), audioSchema).default('sub'),
+    airsAt: z.string('Write a date and time, such as 2027-01-08T15:30+09:00.'),
+    timezone: timeZoneSchema.nullish(),
+    note: releaseNoteSchema.nullish(),
+  })
+  .superRefine(({ airsAt, timezone }, context) => {
+    if (timezone && context.issues.length > 0) return;
+    const message = readInstant(airsAt, timezone);
+    if (typeof message === 'string') context.addIssue({ code: 'custom', path: ['airsAt'], message });
+  });
+
+export function toReleaseRecords(records: SourceRecord[]): ReleaseRecord[] {
+  return parseRecords(records, rowSchema).map(({ airsAt, timezone, ...row }) => ({
+    ...row,
+    airsAt: Number(readInstant(airsAt, timezone)),
+  }));
+}
+
+const airingSchema = z.object({ episode: episodeNumberSchema, airingAt: z.number().min(0).max(LAST_SECOND) });
+const mediaSchema = z.object({
+  id: externalIdSchema,
+  airingSchedule: z
+    .object({
+      nodes: z.array(airingSchema).nullish(),
+      edges: z.array(z.object({ node: airingSchema })).nullish(),
+    })
+    .nullish(),
+});
+
+/** The releases of AniList Media objects. */
+export function toAiringRecords(records: SourceRecord[]): ReleaseRecord[] {
+  return parseRecords(records, mediaSchema).flatMap(({ id, airingSchedule }) => {
+    const airings = airingSchedule?.nodes ?? airingSchedule?.edges?.map((edge) => edge.node) ?? [];
+    return airings.map(({ episode, airingAt }): ReleaseRecord => ({
+      externalId: id,
+      episode,
+      audio: 'sub',
+      airsAt: Math.round(airingAt * SECOND_MS),
+    }));
+  });
+}

@@ -1,0 +1,78 @@
+import { toInstant } from '@/rules/time';
+import type { ServerContext } from '@/server/context';
+import type { Db } from '@/server/db/schema';
+import type { ScheduleItem } from '@/types/schedule';
+import type { Occurrence } from './occurrences';
+
+type Following = Pick<ScheduleItem, 'libraryStatus' | 'notify' | 'behind'>;
+const NOT_FOLLOWED: Following = { libraryStatus: null, notify: false, behind: 0 };
+
+function milestoneOf(episodes: number[], episodeCount: number | null): ScheduleItem['milestone'] {
+  const ends = episodeCount !== null && episodes.includes(episodeCount);
+  if (episodes.includes(1)) return ends && episodes.length > 1 ? 'season' : 'premiere';
+  return ends ? 'finale' : null;
+}
+
+async function readFollowing(db: Db, userId: string): Promise<Map<string, Following>> {
+  const rows = await db
+    .selectFrom('libraryEntries')
+    .select((eb) => [
+      'titleId',
+      'status',
+      'notify',
+      eb
+        .selectFrom('episodes')
+        .select((episodes) => episodes.fn.countAll().as('count'))
+        .whereRef('episodes.titleId', '=', 'libraryEntries.titleId')
+        .where('libraryEntries.status', '=', 'watching')
+        .where(
+          'episodes.id',
+          'not in',
+          db
+            .selectFrom('progress')
+            .select('episodeId')
+            .where((row) => row.and({ userId, completed: 1 })),
+        )
+        .as('behind'),
+    ])
+    .where('userId', '=', userId)
+    .execute();
+  return new Map(
+    rows.map((row) => [
+      row.titleId,
+      { libraryStatus: row.status, notify: row.notify === 1, behind: Number(row.behind) },
+    ]),
+  );
+}
+
+/** Joins episodes that come out together into one row, and adds the viewer's standing with the title. */
+export async function toScheduleItems(
+  context: ServerContext,
+  userId: string,
+  occurrences: Occurrence[],
+): Promise<ScheduleItem[]> {
+  const following = await readFollowing(context.db, userId);
+  const groups = new Map<string, [Occurrence, ...Occurrence[]]>();
+  for (const one of occurrences) {
+    const key = `${one.titleId} ${one.audio} ${one.airsAt} ${one.state} ${one.movedTo}`;
+    if (!groups.get(key)?.push(one)) groups.set(key, [one]);
+  }
+  return [...groups.values()].map((group) => {
+    const [{ titleId, titleName, coverKey, episodeCount, audio, airsAt, state, movedTo, episodeId }] = group;
+    const episodes = group.flatMap((one) => one.episode ?? []);
+    return {
+      titleId,
+      titleName,
+      coverUrl: context.media.pictureUrlOf(coverKey),
+      episodes,
+      audio,
+      airsAt: toInstant(airsAt),
+      state,
+      movedTo: movedTo === undefined ? null : toInstant(movedTo),
+      note: group.find((one) => one.note)?.note ?? null,
+      milestone: milestoneOf(episodes, episodeCount),
+      episodeId: episodeId ?? null,
+      ...(following.get(titleId) ?? NOT_FOLLOWED),
+    };
+  });
+}

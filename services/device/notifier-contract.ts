@@ -1,0 +1,25 @@
+export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
+
+export interface DeviceNotification {
+  /** Showing or scheduling the same id again replaces the earlier one. */
+  id: string;
+  title: string;
+  body: string;
+  /** The title that a tap opens. */
+  titleId?: string;
+  silent?: boolean;
+}
+
+export type Reminder = DeviceNotification & { at: number };
+
+/** What the phone's and the browser's notifications both offer. */
+export interface Notifier {
+  platform: string;
+  permission(): Promise<NotificationPermission>;
+  askPermission(): Promise<void>;
+  show(notification: DeviceNotification): Promise<void>;
+  replaceReminders(reminders: Reminder[]): Promise<void>;
+  dismissAll(): Promise<void>;
+  /** Also reports the tap that launched the app. Returns the way to stop listening. */
+  onTap(listener: (titleId: string) => void): () => void;
+}

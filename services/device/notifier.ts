@@ -1,0 +1,69 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import type { DeviceNotification, Notifier } from './notifier-contract';
+
+const CHANNEL = 'episodes';
+const QUIET_CHANNEL = 'episodes-quiet';
+
+Notifications.setNotificationHandler({
+  handleNotification: async ({ request }) => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: request.content.data?.silent !== true,
+    shouldSetBadge: false,
+  }),
+});
+
+/** Android takes the sound from the channel, and asks for permission only once there is one. */
+async function openChannels(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  const { HIGH, LOW } = Notifications.AndroidImportance;
+  await Notifications.setNotificationChannelAsync(CHANNEL, { name: 'New episodes', importance: HIGH });
+  await Notifications.setNotificationChannelAsync(QUIET_CHANNEL, {
+    name: 'After a reminder',
+    importance: LOW,
+  });
+}
+
+async function post(
+  { id, title, body, titleId, silent = false }: DeviceNotification,
+  trigger: Notifications.NotificationTriggerInput,
+): Promise<void> {
+  const content = { title, body, sound: !silent, data: { titleId, silent } };
+  await Notifications.scheduleNotificationAsync({ identifier: id, content, trigger });
+}
+
+export const notifier: Notifier = {
+  platform: Platform.OS,
+  async permission() {
+    const { granted, canAskAgain, status } = await Notifications.getPermissionsAsync();
+    if (granted) return 'granted';
+    return canAskAgain && status !== 'denied' ? 'undetermined' : 'denied';
+  },
+  async askPermission() {
+    await openChannels();
+    await Notifications.requestPermissionsAsync();
+  },
+  async show(notification) {
+    await openChannels();
+    await post(notification, { channelId: notification.silent ? QUIET_CHANNEL : CHANNEL });
+  },
+  async replaceReminders(reminders) {
+    await openChannels();
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    const type = Notifications.SchedulableTriggerInputTypes.DATE;
+    for (const reminder of reminders) await post(reminder, { type, date: reminder.at, channelId: CHANNEL });
+  },
+  dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+  onTap(listener) {
+    function report(response: Notifications.NotificationResponse | null): void {
+      const titleId = response?.notification.request.content.data?.titleId;
+      if (typeof titleId !== 'string') return;
+      Notifications.clearLastNotificationResponse();
+      listener(titleId);
+    }
+    report(Notifications.getLastNotificationResponse());
+    const subscription = Notifications.addNotificationResponseReceivedListener(report);
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,64 @@
+import { z } from 'zod';
+import { nameRelease } from '@/rules/release-wording';
+import { MINUTE_MS } from '@/rules/time';
+import type { EpisodeAlert } from '@/types/alerts';
+import { accountStorage } from './account-storage';
+import { notifier } from './device/notifier';
+import { fetchUpcoming } from './schedule-api';
+import { sessionState } from './session';
+
+const QUIET_AFTER_REMINDER_MS = 10 * MINUTE_MS;
+const STORAGE_NAME = 'reminders';
+
+const plannedSchema = z.array(z.object({ titleId: z.string(), audio: z.string(), at: z.number() }));
+type Planned = z.infer<typeof plannedSchema>;
+
+async function recentlyFired(userId: string): Promise<Planned> {
+  const stored = await accountStorage(userId).getItem(STORAGE_NAME);
+  const planned = plannedSchema.safeParse(JSON.parse(stored ?? '[]')).data ?? [];
+  return planned.filter(({ at }) => at <= Date.now() && Date.now() - at < QUIET_AFTER_REMINDER_MS);
+}
+
+export async function wasJustReminded(userId: string, { titleId, audio }: EpisodeAlert): Promise<boolean> {
+  return (await recentlyFired(userId)).some((fired) => fired.titleId === titleId && fired.audio === audio);
+}
+
+async function replan(userId: string): Promise<void> {
+  const upcoming = (await notifier.permission()) === 'granted' ? await fetchUpcoming() : [];
+  if (sessionState.getState().account?.id !== userId) return;
+  const coming = upcoming
+    .map((item) => ({ ...item, at: Date.parse(item.airsAt) }))
+    .filter(({ at }) => at > Date.now());
+  await notifier.replaceReminders(
+    coming.map((item) => ({
+      id: `reminder:${item.titleId}:${item.audio}:${item.at}`,
+      title: item.titleName,
+      // The media may be late, so a reminder promises nothing.
+      body: `${nameRelease(item)} is scheduled for now.`,
+      titleId: item.titleId,
+      at: item.at,
+    })),
+  );
+  const planned = plannedSchema.parse([...(await recentlyFired(userId)), ...coming]);
+  await accountStorage(userId).setItem(STORAGE_NAME, JSON.stringify(planned));
+}
+
+let lastChange: Promise<unknown> = Promise.resolve();
+
+/** One change at a time, so that a slow older plan cannot overwrite a newer one. */
+function inTurn(change: () => Promise<void>): Promise<void> {
+  const done = lastChange.then(change);
+  lastChange = done.catch(() => undefined);
+  return done;
+}
+
+export function redoReminders(userId: string): Promise<void> {
+  return inTurn(() => replan(userId));
+}
+
+export function clearNotifications(): Promise<void> {
+  return inTurn(async () => {
+    await notifier.replaceReminders([]);
+    await notifier.dismissAll();
+  });
+}
