@@ -23,5 +23,5 @@ it('plays a 24-minute demo episode in every quality and both languages, with sub
 
   expect(subtitleTracks.map((track: any) => track.lang)).toEqual(['en', 'es']);
   const cues = parseCues(await (await fetch(new URL(subtitleTracks[0].url, server.url))).text());
-  expect(cuesAt(cues, 1382).map((cue) => cue.top)).toEqual([false, true]);
+  expect(cuesAt(cues, 1382).map((cue) => cue.top)).toEqual([true, false]);
 });
