@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useStore } from 'zustand';
 import { reportError } from '@/services/crash-reports';
 import { CAN_STORE_DOWNLOADS } from '@/services/device/download-storage';
@@ -16,6 +16,8 @@ import { RefusalError } from '@/types/refusal';
 import { titleSummarySchema, type EpisodeSummary, type TitleSummary } from '@/types/titles';
 import { showError, showNotice } from './notices';
 import { useAccount, useUserId } from './use-account';
+import { useLedger } from './use-progress';
+import { useOnConnect } from './use-server-event';
 
 export function useDownloads<Part>(select: (state: DownloadsState) => Part): Part {
   return useStore(downloadsState, select);
@@ -28,6 +30,16 @@ export function useDownloadRunner(): void {
     downloadsOf(userId).catch(reportError);
     return () => void closeDownloads(userId);
   }, [userId]);
+
+  // A download's position must be on the device before the network goes, wherever it was watched.
+  const ledger = useLedger();
+  const count = useDownloads(({ downloads }) => downloads?.length);
+  const keepPositions = useCallback(() => {
+    for (const { episode } of downloadsState.getState().downloads ?? [])
+      ledger.open(episode).catch(reportError);
+  }, [ledger]);
+  useEffect(keepPositions, [keepPositions, count]);
+  useOnConnect(keepPositions);
 }
 
 export interface DownloadActions {
