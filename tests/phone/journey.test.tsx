@@ -1,0 +1,73 @@
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { ExpoRoot, router } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
+import { getItemAsync } from 'expo-secure-store';
+import { signUp } from '@/services/accounts-api';
+import { chooseServer } from '@/services/session';
+import { players } from './support/expo-video';
+import { nodeFetch, startServerWithOneEpisode } from './support/real-server';
+
+jest.mock('expo-video', () => require('./support/expo-video'));
+jest.mock('socket.io-client', () => {
+  const socket = {
+    connected: false,
+    on: () => socket,
+    off: () => socket,
+    connect: () => socket,
+    disconnect: () => socket,
+  };
+  return { io: () => socket };
+});
+configure({ asyncUtilTimeout: 40_000 });
+
+let server;
+beforeAll(async () => {
+  server = await startServerWithOneEpisode();
+  Object.defineProperty(globalThis, 'fetch', { value: nodeFetch });
+  // Answers from a real server arrive outside act(), which React would report each time.
+  const report = console.error;
+  jest
+    .spyOn(console, 'error')
+    .mockImplementation((...args) => String(args[0]).includes('act(') || report(...args));
+}, 120_000);
+afterAll(() => server.stop());
+
+const press = async (label) => fireEvent.press((await screen.findAllByLabelText(label)).at(-1));
+async function visit(path, heading) {
+  act(() => router.navigate(path));
+  await screen.findByRole('heading', { name: heading });
+}
+
+test('a newcomer goes from choosing a server to playing an episode', async () => {
+  await chooseServer(server.url);
+  render(<ExpoRoot context={getMockContext('./app')} location="/" />);
+  await screen.findByRole('heading', { name: 'Sign in' });
+  await press('Create an account');
+  await screen.findByLabelText('Username');
+  await signUp({
+    email: 'mika@example.com',
+    password: 'correct horse',
+    username: 'mika',
+    birthYear: 2000,
+    ageConfirmed: true,
+  });
+  expect(await getItemAsync('sign-in-tokens')).toContain('refreshToken');
+
+  for (const genre of ['Action', 'Comedy', 'Drama']) await press(genre);
+  await press(/^(Continue|Next)/);
+  await press(/^(Start|Finish|Done)/);
+  await screen.findByRole('heading', { name: 'Home' });
+  await visit('/library', 'Library');
+  await visit('/downloads', 'Downloads');
+  await visit('/settings', 'Settings');
+  await visit('/browse', 'Browse');
+
+  await press('Night Flight');
+  await press(/^Episode 1/);
+  await waitFor(() =>
+    expect(players.at(-1)).toMatchObject({
+      playing: true,
+      source: { uri: expect.stringMatching(/^http:.*\.m3u8$/) },
+    }),
+  );
+}, 300_000);
