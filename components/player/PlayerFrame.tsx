@@ -81,7 +81,8 @@ export default function PlayerFrame({ isMini, picture, children }: PlayerFramePr
     <View style={styles.stage} onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout)}>
       <GestureDetector gesture={drag}>
         <Animated.View
-          role={isMini ? 'region' : 'dialog'}
+          // One role for both sizes: on the web, another role is another element, and so a new video.
+          role="dialog"
           aria-label={isMini ? 'Mini-player' : 'Player'}
           aria-modal={!isMini || undefined}
           style={[styles.frame, { backgroundColor: palette.surface }, frameShape]}

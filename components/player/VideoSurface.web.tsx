@@ -29,6 +29,7 @@ async function attachStream(
   const hls = new Hls({
     startPosition: startSec,
     backBufferLength: 90,
+    maxMaxBufferLength: 120,
     // The app draws the cues.
     subtitleTrackController: undefined,
     timelineController: undefined,
