@@ -3,6 +3,8 @@ import { join } from 'node:path';
 import ICAL from 'ical.js';
 import { beforeEach, expect, test } from 'vitest';
 import { readRecords } from '@/server/imports/read-records';
+import type { PreparedMedia } from '@/server/media/prepared-media';
+import { publishEpisodes } from '@/server/media/publish';
 import { importSchedule } from '@/server/schedule/import-schedule';
 import { follow, publishBare } from '@/tests/support/releases';
 import { addTitle } from '@/tests/support/rows';
@@ -96,6 +98,23 @@ test('due at 15:00 and playable at 17:00 is one alert, at 17:00', async () => {
   expect((await viewer.get('/alerts')).items).toMatchObject([
     { episodes: [0], createdAt: expect.stringContaining('T17:0') },
   ]);
+});
+
+test('media added early is listed, waits through a delay, and then goes live by itself', async () => {
+  const { title, viewer, week, importRows } = await followedShow(FRIDAYS);
+  const audios: PreparedMedia['audios'] = [{ audio: 'sub', stem: 'sub' }];
+  const media = { folderKey: 'episodes/none', durationSec: 60, rungs: [], audios, subtitles: [], notes: [] };
+  await importRows('1,2027-01-08T15:00Z');
+  await publishEpisodes(server.context, title.id, [
+    { number: 1, media },
+    { number: 2, media, releaseAt: Date.parse('2027-01-15T15:00Z') },
+  ]);
+  expect(await week('2027-01-15')).toMatchObject([{ episodes: [2], state: 'scheduled' }]);
+  await importRows('1,2027-01-09T15:00Z');
+  server.setClock('2027-01-09T15:00Z');
+  const states = async () => (await week('2027-01-08')).map((item: any) => item.state);
+  await expect.poll(states, { timeout: 20_000 }).toEqual(['delayed', 'released']);
+  expect((await viewer.get('/alerts')).items).toMatchObject([{ episodes: [1] }]);
 });
 
 test.each([
