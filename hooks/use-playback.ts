@@ -69,13 +69,13 @@ export function usePlayback(request: PlayRequest): Playback {
     setPositionSec(saved.positionSec);
     setPhase('choosing');
   });
-  const canOpen = episode !== undefined && (request.startSec ?? progress.start) !== undefined;
+  const isReadyToOpen = episode !== undefined && (request.startSec ?? progress.start) !== undefined;
   const hasOpened = useRef(false);
   useEffect(() => {
-    if (!canOpen || hasOpened.current) return;
+    if (!isReadyToOpen || hasOpened.current) return;
     hasOpened.current = true;
     open();
-  }, [canOpen]);
+  }, [isReadyToOpen]);
 
   // Each audio and quality is a playlist of its own, swapped in at the same position.
   const reload = useEffectEvent(() => load && loadAt(positionSec));

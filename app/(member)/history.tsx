@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import ViewingRow from '@/components/progress/ViewingRow';
 import Page from '@/components/ui/Page';
 import QueryList from '@/components/ui/QueryList';

@@ -19,8 +19,10 @@ const words = (text: string): string[] => text.split(' ');
 
 function videoArgs({ video, rungs, preset }: EncodePlan): string[] {
   const split = `[0:${video.index}]split=${rungs.length}${rungs.map((_, index) => `[in${index}]`).join('')}`;
+  const scaler = preset === 'ultrafast' ? 'fast_bilinear' : 'bicubic';
   const scales = rungs.map(
-    ({ width, height }, index) => `[in${index}]scale=${width}:${height},setsar=1,format=yuv420p[out${index}]`,
+    ({ width, height }, index) =>
+      `[in${index}]scale=${width}:${height}:flags=${scaler},setsar=1,format=yuv420p[out${index}]`,
   );
   // B-frames hold the picture back by two frames, which shows in a slow source.
   const isSlow = (ratioOf(video.avg_frame_rate) ?? Infinity) < MIN_FPS_FOR_B_FRAMES;

@@ -3,11 +3,18 @@ import { ExpoRoot, router } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { getItemAsync } from 'expo-secure-store';
 import { signUp } from '@/services/accounts-api';
+import { callApi } from '@/services/api';
+import { pushGateway } from '@/services/push-gateway';
 import { chooseServer } from '@/services/session';
+import { catalogueEndpoints } from '@/types/catalogue';
+import { tray } from './support/expo-notifications';
 import { players } from './support/expo-video';
 import { nodeFetch, startServerWithOneEpisode } from './support/real-server';
 
 jest.mock('expo-video', () => require('./support/expo-video'));
+jest.mock('expo-notifications', () => require('./support/expo-notifications'));
+jest.mock('expo-task-manager', () => ({ defineTask: () => undefined }));
+jest.mock('expo-background-task', () => ({ registerTaskAsync: async () => undefined }));
 jest.mock('socket.io-client', () => {
   const socket = {
     connected: false,
@@ -38,7 +45,7 @@ async function visit(path, heading) {
   await screen.findByRole('heading', { name: heading });
 }
 
-test('a newcomer goes from choosing a server to playing an episode', async () => {
+test('a newcomer goes from signing up, by way of a tapped alert, to playing an episode', async () => {
   await chooseServer(server.url);
   render(<ExpoRoot context={getMockContext('./app')} location="/" />);
   await screen.findByRole('heading', { name: 'Sign in' });
@@ -60,9 +67,18 @@ test('a newcomer goes from choosing a server to playing an episode', async () =>
   await visit('/library', 'Library');
   await visit('/downloads', 'Downloads');
   await visit('/settings', 'Settings');
+  await visit('/schedule', 'Schedule');
   await visit('/browse', 'Browse');
+  await screen.findAllByLabelText('Night Flight');
 
-  await press('Night Flight');
+  const [title] = (await callApi(catalogueEndpoints.list, { query: {} })).items;
+  await pushGateway.deliver({
+    id: 'alert',
+    title: title.name,
+    body: 'Ep 1 is ready to watch.',
+    titleId: title.id,
+  });
+  act(() => tray.tap(tray.shown.at(-1)));
   await press(/^Episode 1/);
   await waitFor(() =>
     expect(players.at(-1)).toMatchObject({
