@@ -1,10 +1,9 @@
-import Slider from '@react-native-community/slider';
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Label from '@/components/ui/Label';
-import { GUTTER, SPACE, TOUCH_SIZE } from '@/constants/metrics';
-import { usePalette } from '@/hooks/use-palette';
+import { GUTTER, SPACE } from '@/constants/metrics';
 import { formatPosition } from '@/rules/time';
+import SeekBar from './SeekBar';
 
 interface TimelineProps {
   positionSec: number;
@@ -15,29 +14,18 @@ interface TimelineProps {
 }
 
 export default function Timeline({ positionSec, durationSec, onScrub, onSeek }: TimelineProps): ReactNode {
-  const palette = usePalette();
-  const isHeld = useRef(false);
   return (
     <View style={styles.row}>
       <Label style={styles.time}>{formatPosition(positionSec)}</Label>
-      <Slider
-        aria-label="Position"
-        aria-valuetext={`${formatPosition(positionSec)} of ${formatPosition(durationSec)}`}
-        value={Math.floor(positionSec)}
-        maximumValue={durationSec}
-        step={1}
-        tapToSeek
-        minimumTrackTintColor={palette.accent}
-        maximumTrackTintColor={palette.muted}
-        thumbTintColor={palette.accent}
-        onSlidingStart={() => (isHeld.current = true)}
-        onValueChange={(value) => isHeld.current && onScrub(value)}
-        onSlidingComplete={(value) => {
-          isHeld.current = false;
-          onSeek(value);
+      <SeekBar
+        positionSec={positionSec}
+        durationSec={durationSec}
+        spokenValue={`${formatPosition(positionSec)} of ${formatPosition(durationSec)}`}
+        onScrub={onScrub}
+        onSeek={(toSec) => {
+          onSeek(toSec);
           onScrub(undefined);
         }}
-        style={styles.slider}
       />
       <Label style={styles.time}>{formatPosition(durationSec)}</Label>
     </View>
@@ -47,5 +35,4 @@ export default function Timeline({ positionSec, durationSec, onScrub, onSeek }: 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingHorizontal: GUTTER },
   time: { minWidth: 40, fontVariant: ['tabular-nums'] },
-  slider: { flex: 1, height: TOUCH_SIZE },
 });

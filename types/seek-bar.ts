@@ -1,0 +1,10 @@
+export interface SeekBarProps {
+  positionSec: number;
+  durationSec: number;
+  /** The position as a screen reader says it. */
+  spokenValue: string;
+  /** The thumb is held here. */
+  onScrub(positionSec: number): void;
+  /** The thumb was let go here. */
+  onSeek(positionSec: number): void;
+}
