@@ -1,5 +1,6 @@
-import { open, type FileHandle } from 'node:fs/promises';
+import { closeSync, createReadStream, fstatSync, openSync, read } from 'node:fs';
 import { extname } from 'node:path';
+import { promisify } from 'node:util';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import parseRange from 'range-parser';
 import { notFound } from '@/types/refusal';
@@ -15,18 +16,30 @@ const CONTENT_TYPES: Record<string, string> = {
   '.json': 'application/json',
 };
 
+const readAt = promisify(read);
+
+/** Opening and closing take microseconds, less than a trip to the thread pool; only reads go there. */
+function openFile(path: string): number {
+  try {
+    return openSync(path, 'r');
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code === 'ENOENT') notFound('file');
+    throw error;
+  }
+}
+
 const MAX_SPARE_BUFFERS = 32;
 const spareBuffers: Buffer[] = [];
 
 /** For a short answer, setting up a stream and collecting its buffer cost more than the bytes do. */
 async function sendInOneRead(
   reply: FastifyReply,
-  file: FileHandle,
+  file: number,
   start: number,
   length: number,
 ): Promise<FastifyReply> {
   const buffer = spareBuffers.pop() ?? Buffer.allocUnsafeSlow(READ_BUFFER_BYTES);
-  const { bytesRead } = await file.read(buffer, 0, length, start).finally(() => file.close());
+  const { bytesRead } = await readAt(file, buffer, 0, length, start).finally(() => closeSync(file));
   // Only once the system has taken every byte may another answer use the buffer.
   reply.raw.once('finish', () => spareBuffers.length < MAX_SPARE_BUFFERS && spareBuffers.push(buffer));
   return reply.send(buffer.subarray(0, bytesRead));
@@ -40,10 +53,8 @@ export async function sendFile(
   cacheControl: string,
 ): Promise<FastifyReply> {
   const type = CONTENT_TYPES[extname(path)] ?? notFound('file');
-  const file = await open(path).catch((error) =>
-    error.code === 'ENOENT' ? notFound('file') : Promise.reject(error),
-  );
-  const { size, mtimeMs } = await file.stat();
+  const file = openFile(path);
+  const { size, mtimeMs } = fstatSync(file);
   const etag = `"${size.toString(36)}-${Math.floor(mtimeMs).toString(36)}"`;
   reply
     .type(type)
@@ -54,7 +65,7 @@ export async function sendFile(
   const { range, 'if-range': ifRange = etag, 'if-none-match': ifNoneMatch } = request.headers;
   const ranges = range && ifRange === etag ? parseRange(size, range, { combine: true }) : undefined;
   if (ifNoneMatch === etag || ranges === -1) {
-    await file.close();
+    closeSync(file);
     return ifNoneMatch === etag
       ? reply.code(304).send()
       : reply.code(416).header('content-range', `bytes */${size}`).send();
@@ -64,5 +75,5 @@ export async function sendFile(
   const length = part ? part.end - part.start + 1 : size;
   if (length <= READ_BUFFER_BYTES) return sendInOneRead(reply, file, part?.start ?? 0, length);
   reply.header('content-length', length);
-  return reply.send(file.createReadStream({ ...part, highWaterMark: READ_BUFFER_BYTES }));
+  return reply.send(createReadStream(path, { fd: file, ...part, highWaterMark: READ_BUFFER_BYTES }));
 }
