@@ -4,7 +4,7 @@ import { DAY_MS, toInstant } from '@/rules/time';
 import { prepareMedia } from '@/server/media/ingest';
 import { publishEpisodes } from '@/server/media/publish';
 import { useBrowser } from '@/tests/support/browser';
-import { addTitle } from '@/tests/support/rows';
+import { addEpisode, addTitle } from '@/tests/support/rows';
 import { useServer } from '@/tests/support/server';
 import { makeVideo } from '@/tests/support/video';
 
@@ -134,4 +134,37 @@ test('Title Detail follows another device, marks episodes, and Home dismisses a 
   await page.goto('/');
   await button(page, `Dismiss ${title.name}`).click();
   await expect.poll(() => page.getByText('Continue Watching').count(), PATIENT).toBe(0);
+});
+
+test("a server that does not answer leaves the device's own position to start from", async () => {
+  const { user, episode, save } = await newViewer();
+  await save(300);
+  const page = await open({ user, path: `/watch/${episode.id}` });
+  await pauseAfter(page, 300.5);
+  await page.route(`**/api/progress/${episode.id}`, () => undefined);
+  await page.goto(`/watch/${episode.id}`);
+  await expect.poll(() => videoTime(page), PATIENT).toBeGreaterThan(0);
+  expect(await videoTime(page)).toBeGreaterThanOrEqual(300);
+});
+
+test('a device that was disconnected catches up on what it missed', async () => {
+  const { user, title, save } = await newViewer();
+  await save(100);
+  const page = await open({ user, path: `/title/${title.id}` });
+  await page.getByText('Resume E3 · 1:40').waitFor();
+  await page.context().setOffline(true);
+  server.context.realtime.io.sockets.sockets.forEach((socket) => socket.conn.close());
+  await save(760);
+  await page.context().setOffline(false);
+  await expect.poll(() => page.getByText('Resume E3 · 12:40').isVisible(), PATIENT).toBe(true);
+});
+
+test('a title of 1,200 episodes draws only the rows in view', async () => {
+  const title = await addTitle(server.db);
+  await server.db.transaction().execute(async (trx) => {
+    for (let number = 1; number <= 1200; number++) await addEpisode(trx, title.id, { number });
+  });
+  const page = await open({ user: await server.signUp(), path: `/title/${title.id}` });
+  await button(page, 'Options for episode 1').waitFor();
+  expect(await button(page, /^Options for episode/).count()).toBeLessThan(40);
 });
