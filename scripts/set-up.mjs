@@ -39,7 +39,13 @@ function fingerprintOfApp() {
     readdirSync(folder, { recursive: true }).map((name) => join(folder, name)),
   );
   const hash = createHash('sha256');
-  for (const path of [...inFolders, 'app.json', 'package-lock.json', 'scripts/finish-web.mjs'].sort()) {
+  for (const path of [
+    ...inFolders,
+    'app.json',
+    'entry.ts',
+    'package-lock.json',
+    'scripts/finish-web.mjs',
+  ].sort()) {
     if (statSync(path).isFile()) hash.update(path).update(readFileSync(path));
   }
   return hash.update(publicSettings()).digest('hex');
