@@ -168,3 +168,18 @@ test('a title of 1,200 episodes draws only the rows in view', async () => {
   await button(page, 'Options for episode 1').waitFor();
   expect(await button(page, /^Options for episode/).count()).toBeLessThan(40);
 });
+
+test('leaving before the resume seek has landed writes nothing', async () => {
+  const { user, title, episode, save } = await newViewer();
+  const before = await save(760);
+  const page = await open({ user, path: `/title/${title.id}` });
+  await page.route('**/api/media/**/*.mp4', () => undefined);
+  const stalled = page.waitForRequest('**/api/media/**/*.mp4');
+  await button(page, /^Resume/).click();
+  await stalled;
+  await button(page, /^Close/).click();
+  await page.locator('video').waitFor({ state: 'detached' });
+  await page.reload({ waitUntil: 'networkidle' });
+  await page.getByText('Resume E3 · 12:40').waitFor();
+  expect(await user.get(`/progress/${episode.id}`)).toEqual(before);
+});
