@@ -1,35 +1,21 @@
 import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { readdirSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { readdirSync } from 'node:fs';
 import { beforeAll, expect, test } from 'vitest';
-import { addTitle } from '@/tests/support/rows';
-import { scratchDir } from '@/tests/support/scratch';
+import { addPlayableTitle } from '@/tests/support/playable-title';
 import { useServer } from '@/tests/support/server';
 
 const server = useServer({ DOWNLOAD_CACHE_GB: '0.000001' });
-const folder = scratchDir();
 let user, path;
 const cached = () =>
   readdirSync(server.context.media.pathOf('downloads')).filter((name) => name.endsWith('.mp4'));
 
 beforeAll(async () => {
-  const [video, subtitles] = [join(folder, 'episode.mp4'), join(folder, 'episode.srt')];
-  const sources = ['-f', 'lavfi', '-i', 'testsrc=s=854x480:r=2:d=6', '-f', 'lavfi', '-i', 'sine=d=6'];
-  execFileSync('ffmpeg', ['-v', 'error', ...sources, '-preset', 'ultrafast', video]);
-  writeFileSync(subtitles, '1\n00:00:01,000 --> 00:00:02,000\nHello\n');
-  const title = await addTitle(server.db);
-  const added = await server.admin(
-    'add-episode',
-    video,
-    '--title',
-    String(title.externalId),
-    '--number',
-    '1',
-    '--subtitle',
-    `en=${subtitles}`,
+  await addPlayableTitle(
+    server,
+    '-f lavfi -i testsrc=s=854x480:r=2:d=6 -f lavfi -i sine=d=6',
+    '1\n00:00:01,000 --> 00:00:02,000\nHello\n',
   );
-  expect(added.exitCode, added.stderr).toBe(0);
   user = await server.signUp();
   path = `/episodes/${(await server.db.selectFrom('episodes').select('id').executeTakeFirst()).id}/download`;
 });

@@ -1,47 +1,17 @@
-import { execFileSync } from 'node:child_process';
-import { writeFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { useBrowser } from '@/tests/support/browser';
-import { addTitle } from '@/tests/support/rows';
-import { scratchDir } from '@/tests/support/scratch';
+import { addPlayableTitle } from '@/tests/support/playable-title';
 import { useServer } from '@/tests/support/server';
 
 const server = useServer();
 const open = useBrowser(server);
 const videoTime = (page) => page.evaluate(() => document.querySelector('video')?.currentTime ?? 0);
 
-async function addPlayableTitle() {
-  const [video, subtitles] = ['episode.mp4', 'episode.srt'].map((name) => join(scratchDir(), name));
-  const sources = [
-    '-f',
-    'lavfi',
-    '-i',
-    'testsrc=s=320x180:r=1:d=400',
-    '-f',
-    'lavfi',
-    '-i',
-    'sine=d=400:r=8000',
-  ];
-  execFileSync('ffmpeg', ['-v', 'error', ...sources, '-preset', 'ultrafast', video]);
-  writeFileSync(subtitles, '1\n00:00:00,000 --> 00:06:00,000\nA line on the plane\n');
-  const title = await addTitle(server.db, { name: 'Night Flight' });
-  const added = await server.admin(
-    'add-episode',
-    video,
-    '--title',
-    String(title.externalId),
-    '--number',
-    '1',
-    '--subtitle',
-    `en=${subtitles}`,
-  );
-  expect(added.exitCode, added.stderr).toBe(0);
-  return title;
-}
+const SOURCES = '-f lavfi -i testsrc=s=320x180:r=1:d=400 -f lavfi -i sine=d=400:r=8000';
+const SUBTITLES = '1\n00:00:00,000 --> 00:06:00,000\nA line on the plane\n';
 
 test('check 4: a download plays after an offline reload, keeps its place, and hands it on', async () => {
-  const [title, user] = await Promise.all([addPlayableTitle(), server.signUp()]);
+  const [title, user] = await Promise.all([addPlayableTitle(server, SOURCES, SUBTITLES), server.signUp()]);
   const { id: episodeId } = (await user.get(`/titles/${title.id}`)).episodes[0];
   await user.put(`/progress/${episodeId}`, { positionSec: 100, updatedAt: new Date().toISOString() });
   const page = await open({ user, path: `/title/${title.id}`, serviceWorkers: 'allow' });

@@ -11,7 +11,6 @@ import { tray } from './support/expo-notifications';
 import { players } from './support/expo-video';
 import { nodeFetch, startServerWithOneEpisode } from './support/real-server';
 
-jest.mock('expo-video', () => require('./support/expo-video'));
 jest.mock('expo-notifications', () => require('./support/expo-notifications'));
 jest.mock('expo-task-manager', () => ({ defineTask: () => undefined }));
 jest.mock('expo-background-task', () => ({ registerTaskAsync: async () => undefined }));

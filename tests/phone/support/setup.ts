@@ -16,18 +16,7 @@ jest.mock('expo-secure-store', () => {
   };
 });
 // expo-video patches its native class at import, and the presets do not provide one.
-jest.mock('expo-video', () => ({
-  VideoView: 'VideoView',
-  useVideoPlayer: () =>
-    require('react').useState(() => ({
-      status: 'idle',
-      availableSubtitleTracks: [],
-      play: jest.fn(),
-      pause: jest.fn(),
-      replaceAsync: jest.fn(async () => undefined),
-      addListener: jest.fn(() => ({ remove: jest.fn() })),
-    }))[0],
-}));
+jest.mock('expo-video', () => require('./expo-video'));
 // Nothing is laid out under Jest, and FlashList draws no rows without sizes.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const sized = (width, height) => () => ({ x: 0, y: 0, width, height });
