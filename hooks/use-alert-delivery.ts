@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import { useCallback, useEffect } from 'react';
 import { AppState } from 'react-native';
 import { deliverWaitingAlerts, startBackgroundAlertChecks } from '@/services/alert-delivery';
@@ -20,7 +20,7 @@ import { useOnConnect, useServerEvent } from './use-server-event';
 /** With no vendor there is no address to push to: the sign-in identifies the device. */
 const LOCAL_TOKEN = 'local';
 
-const openTitle = (titleId: string): void => router.push(`/title/${titleId}`);
+const openPage = (page: string): void => router.push(page as Href);
 
 /** The next connection tries again, so a network failure is not worth a report. */
 function reportLasting(error: unknown): void {
@@ -60,16 +60,13 @@ export function useAlertDelivery(): void {
   }, [collect]);
   useEffect(() => {
     startBackgroundAlertChecks().catch(reportError);
-    return notifier.onTap(openTitle);
+    return notifier.onTap(openPage);
   }, []);
   // Without leave to notify, an open app still says so itself.
   useEffect(() => {
     if (permission === 'granted') return;
-    return pushGateway.onReceive(({ title, body, titleId }) =>
-      showNotice(
-        `${title}: ${body}`,
-        titleId ? { label: 'Open', onPress: () => openTitle(titleId) } : undefined,
-      ),
+    return pushGateway.onReceive(({ title, body, page }) =>
+      showNotice(`${title}: ${body}`, page ? { label: 'Open', onPress: () => openPage(page) } : undefined),
     );
   }, [permission]);
 }

@@ -1,5 +1,6 @@
 import type { Command } from 'commander';
 import type { Audio } from '@/types/common';
+import type { ContentType } from '@/types/reports';
 import type { CommandRunner } from './cli/command-runner';
 import type { ServerContext } from './context';
 import type { Trx } from './db/schema';
@@ -7,6 +8,7 @@ import type { Router } from './http/router';
 import type { SourceRecord } from './imports/read-records';
 import type { AnyJob } from './jobs/job';
 import type { SocketRouter } from './realtime/socket-router';
+import type { Reportable } from './safety/reportable';
 
 /** Episodes of one title that became playable together in one audio. */
 export interface Publication {
@@ -33,6 +35,8 @@ export interface Feature {
     trx: Trx,
     episode: { titleId: string; number: number; audio: Audio },
   ): Promise<number | undefined>;
+  /** The kinds of members' content that this feature holds. */
+  reportable?: Partial<Record<ContentType, Reportable>>;
   /** Runs after a block or an unfriending has been committed. */
   onFriendshipEnded?(context: ServerContext, userId: string, otherId: string): Promise<void>;
   /** Removes what deleting the user's row would not, such as files. May run more than once. */

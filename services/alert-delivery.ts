@@ -12,7 +12,7 @@ export async function deliverWaitingAlerts(userId: string): Promise<void> {
       id: alert.id,
       title: alert.titleName,
       body: `${nameRelease(alert)} is ready to watch.`,
-      titleId: alert.titleId,
+      page: `/title/${alert.titleId}`,
       silent: await wasJustReminded(userId, alert),
     });
   }

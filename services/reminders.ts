@@ -35,7 +35,7 @@ async function replan(userId: string): Promise<void> {
       title: item.titleName,
       // The media may be late, so a reminder promises nothing.
       body: `${nameRelease(item)} is scheduled for now.`,
-      titleId: item.titleId,
+      page: `/title/${item.titleId}`,
       at: item.at,
     })),
   );

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Feature } from '@/server/feature';
 import { endpoint } from '@/types/endpoint';
+import { removeFilesJob } from './remove-files';
 import { sendFile } from './send-file';
 
 const mediaEndpoint = endpoint({
@@ -12,6 +13,7 @@ const mediaEndpoint = endpoint({
 });
 
 export const storageFeature: Feature = {
+  jobs: [removeFilesJob],
   routes(router, { media, now }) {
     router.handle(mediaEndpoint, async ({ params: { grant, '*': key }, request, reply }) => {
       const secondsLeft = Math.floor((media.checkGrant(grant, key) - now()) / 1000);

@@ -5,8 +5,8 @@ export interface DeviceNotification {
   id: string;
   title: string;
   body: string;
-  /** The title that a tap opens. */
-  titleId?: string;
+  /** The path of the page that a tap opens. */
+  page?: string;
   silent?: boolean;
 }
 
@@ -21,5 +21,5 @@ export interface Notifier {
   replaceReminders(reminders: Reminder[]): Promise<void>;
   dismissAll(): Promise<void>;
   /** Also reports the tap that launched the app. Returns the way to stop listening. */
-  onTap(listener: (titleId: string) => void): () => void;
+  onTap(listener: (page: string) => void): () => void;
 }

@@ -26,10 +26,10 @@ async function openChannels(): Promise<void> {
 }
 
 async function post(
-  { id, title, body, titleId, silent = false }: DeviceNotification,
+  { id, title, body, page, silent = false }: DeviceNotification,
   trigger: Notifications.NotificationTriggerInput,
 ): Promise<void> {
-  const content = { title, body, sound: !silent, data: { titleId, silent } };
+  const content = { title, body, sound: !silent, data: { page, silent } };
   await Notifications.scheduleNotificationAsync({ identifier: id, content, trigger });
 }
 
@@ -57,10 +57,10 @@ export const notifier: Notifier = {
   dismissAll: () => Notifications.dismissAllNotificationsAsync(),
   onTap(listener) {
     function report(response: Notifications.NotificationResponse | null): void {
-      const titleId = response?.notification.request.content.data?.titleId;
-      if (typeof titleId !== 'string') return;
+      const page = response?.notification.request.content.data?.page;
+      if (typeof page !== 'string') return;
       Notifications.clearLastNotificationResponse();
-      listener(titleId);
+      listener(page);
     }
     report(Notifications.getLastNotificationResponse());
     const subscription = Notifications.addNotificationResponseReceivedListener(report);

@@ -3,13 +3,13 @@ import type { DeviceNotification, Notifier } from './notifier-contract';
 /** A longer delay overflows `setTimeout`, which then fires at once. */
 const MAX_DELAY_MS = 2 ** 31 - 1;
 
-const tapListeners = new Set<(titleId: string) => void>();
+const tapListeners = new Set<(page: string) => void>();
 const showing = new Set<Notification>();
 let timers: ReturnType<typeof setTimeout>[] = [];
 
 const isSupported = (): boolean => typeof Notification !== 'undefined';
 
-async function show({ id, title, body, titleId, silent }: DeviceNotification): Promise<void> {
+async function show({ id, title, body, page, silent }: DeviceNotification): Promise<void> {
   if (!isSupported() || Notification.permission !== 'granted') return;
   const notification = new Notification(title, { body, tag: id, silent });
   showing.add(notification);
@@ -17,7 +17,7 @@ async function show({ id, title, body, titleId, silent }: DeviceNotification): P
   notification.onclick = () => {
     window.focus();
     notification.close();
-    if (titleId) tapListeners.forEach((listener) => listener(titleId));
+    if (page) tapListeners.forEach((listener) => listener(page));
   };
 }
 

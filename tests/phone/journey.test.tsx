@@ -75,7 +75,7 @@ test('a newcomer goes from signing up, by way of a tapped alert, to playing an e
     id: 'alert',
     title: title.name,
     body: 'Ep 1 is ready to watch.',
-    titleId: title.id,
+    page: `/title/${title.id}`,
   });
   act(() => tray.tap(tray.shown.at(-1)));
   await press(/^Episode 1/);

@@ -1,0 +1,20 @@
+import type { ServerContext } from '@/server/context';
+import type { Db } from '@/server/db/schema';
+import { enqueue, type Job } from '@/server/jobs/job';
+
+export const removeFilesJob: Job<string[]> = {
+  kind: 'remove-files',
+  async run({ media }, keys) {
+    for (const key of keys) await media.remove(key);
+  },
+};
+
+/** Pass the transaction that forgets the files, so that they go exactly when it commits. */
+export async function removeFilesAfterCommit(
+  context: ServerContext,
+  db: Db,
+  keys: (string | null | undefined)[],
+): Promise<void> {
+  const present = keys.filter((key) => typeof key === 'string');
+  if (present.length > 0) await enqueue(context, db, removeFilesJob, present);
+}
