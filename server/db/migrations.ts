@@ -5,6 +5,7 @@ import * as jobs from '@/server/jobs/tables';
 import * as library from '@/server/library/tables';
 import * as media from '@/server/media/tables';
 import * as progress from '@/server/progress/tables';
+import * as reels from '@/server/reels/tables';
 import * as relations from '@/server/relations/tables';
 import * as schedule from '@/server/schedule/tables';
 import * as serverFacts from './server-facts';
@@ -20,4 +21,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '007-relations': relations,
   '010-progress': progress,
   '020-schedule': schedule,
+  '070-reels': reels,
 };
