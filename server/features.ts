@@ -7,6 +7,7 @@ import { folderImportFeature } from './folder-import/feature';
 import { mediaFeature } from './media/feature';
 import { libraryFeature } from './library/feature';
 import { progressFeature } from './progress/feature';
+import { safetyFeature } from './safety/feature';
 import { scheduleFeature } from './schedule/feature';
 import { storageFeature } from './storage/feature';
 
@@ -22,4 +23,5 @@ export const FEATURES: Feature[] = [
   progressFeature,
   libraryFeature,
   scheduleFeature,
+  safetyFeature,
 ];

@@ -10,6 +10,7 @@ import type {
 } from '@/types/accounts';
 import { callApi } from './api';
 import { deviceTimeZone } from './device/time-zone';
+import { uploadFormOf } from './device/upload-form';
 import { storeAccount, storeSignIn } from './session';
 
 export async function signUp(details: z.input<typeof signUpSchema>): Promise<void> {
@@ -41,4 +42,12 @@ export async function savePreferences(body: Partial<Preferences>): Promise<void>
 
 export async function setPassword(body: z.input<typeof newPasswordSchema>): Promise<void> {
   await storeAccount(await callApi(accountEndpoints.setPassword, { body }));
+}
+
+export async function uploadAvatar(uri: string): Promise<void> {
+  await storeAccount(await callApi(accountEndpoints.setAvatar, {}, { form: await uploadFormOf(uri) }));
+}
+
+export async function removeAvatar(): Promise<void> {
+  await storeAccount(await callApi(accountEndpoints.removeAvatar, {}));
 }

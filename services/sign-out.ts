@@ -15,12 +15,24 @@ const DEVICE_CLEAN_UPS: ((userId: string) => Promise<void>)[] = [
   clearNotifications,
 ];
 
+async function clearDevice(userId: string): Promise<void> {
+  await dropTokens();
+  for (const cleanUp of DEVICE_CLEAN_UPS) await cleanUp(userId).catch(reportError);
+  await clearAccountStorage(userId);
+}
+
 /** Ends the sign-in and removes everything of the account from this device. Works offline too. */
 export async function signOut(): Promise<void> {
   const userId = sessionState.getState().account?.id;
   if (!userId) return;
   await callApi(accountEndpoints.signOut, {}, { timeoutMs: TELL_SERVER_WITHIN_MS }).catch(() => undefined);
-  await dropTokens();
-  for (const cleanUp of DEVICE_CLEAN_UPS) await cleanUp(userId).catch(reportError);
-  await clearAccountStorage(userId);
+  await clearDevice(userId);
+}
+
+/** Unlike signing out, this needs the server's answer: nothing is cleared unless the account is gone. */
+export async function deleteAccount(): Promise<void> {
+  const userId = sessionState.getState().account?.id;
+  if (!userId) return;
+  await callApi(accountEndpoints.deleteMe, {});
+  await clearDevice(userId);
 }

@@ -139,6 +139,21 @@ export const accountEndpoints = {
     body: newPasswordSchema,
     response: accountSchema,
   }),
+  setAvatar: endpoint({
+    method: 'PUT',
+    path: '/me/avatar',
+    summary: 'Replace the avatar with a picture sent as multipart `file`',
+    rate: 'upload',
+    response: accountSchema,
+  }),
+  removeAvatar: endpoint({
+    method: 'DELETE',
+    path: '/me/avatar',
+    summary: 'Remove the avatar',
+    rate: 'post',
+    response: accountSchema,
+  }),
+  deleteMe: endpoint({ method: 'DELETE', path: '/me', summary: 'Delete the account and erase its data' }),
   updateMe: endpoint({
     method: 'PATCH',
     path: '/me',

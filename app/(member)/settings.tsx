@@ -1,10 +1,13 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import AvatarRow from '@/components/account/AvatarRow';
+import DeleteAccountRow from '@/components/account/DeleteAccountRow';
 import PasswordRow from '@/components/account/PasswordRow';
 import SignOutRow from '@/components/account/SignOutRow';
+import StaffRows from '@/components/account/StaffRows';
 import ThemeChooser from '@/components/account/ThemeChooser';
 import DownloadSettingsRows from '@/components/downloads/DownloadSettingsRows';
-import Avatar from '@/components/ui/Avatar';
 import MenuRow from '@/components/ui/MenuRow';
 import Page from '@/components/ui/Page';
 import SectionHeading from '@/components/ui/SectionHeading';
@@ -19,6 +22,8 @@ export default function SettingsPage(): ReactNode {
   // Open offline, so that a device can be signed out while its server is gone.
   return (
     <Page title="Settings" layout="scroll" worksOffline>
+      <AvatarRow />
+      <StaffRows />
       <SectionHeading title="Theme" />
       <ThemeChooser style={styles.theme} />
       <SectionHeading title="Notifications" />
@@ -29,11 +34,19 @@ export default function SettingsPage(): ReactNode {
         value={account.episodeAlerts}
         onChange={(episodeAlerts) => save({ episodeAlerts })}
       />
+      <SwitchRow
+        icon="message-outline"
+        title="Chat alerts"
+        detail="For new messages in chats that are not muted"
+        value={account.chatAlerts}
+        onChange={(chatAlerts) => save({ chatAlerts })}
+      />
       <DownloadSettingsRows />
       <SectionHeading title="Account" />
-      <MenuRow leading={<Avatar member={account} />} title={account.username} detail={account.email} />
+      <MenuRow icon="account-cancel-outline" title="Blocked users" onPress={() => router.push('/blocked')} />
       <PasswordRow />
       <SignOutRow />
+      <DeleteAccountRow />
     </Page>
   );
 }

@@ -2,6 +2,7 @@ import { HOUR_MS } from '@/rules/time';
 import type { Feature } from '@/server/feature';
 import type { Job } from '@/server/jobs/job';
 import { accountCommands } from './commands';
+import { eraseAccountJob } from './deletion';
 import { accountRoutes } from './routes';
 
 const forgetLapsedSignIns: Job<null> = {
@@ -16,5 +17,5 @@ const forgetLapsedSignIns: Job<null> = {
 export const accountsFeature: Feature = {
   routes: accountRoutes,
   commands: accountCommands,
-  jobs: [forgetLapsedSignIns],
+  jobs: [forgetLapsedSignIns, eraseAccountJob],
 };

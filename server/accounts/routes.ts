@@ -1,6 +1,9 @@
 import type { ServerContext } from '@/server/context';
 import type { Router } from '@/server/http/router';
+import { MAX_PICTURE_BYTES, readUpload } from '@/server/storage/pictures';
 import { accountEndpoints } from '@/types/accounts';
+import { setAvatar } from './avatars';
+import { deleteAccount } from './deletion';
 import { redeemMagicLink, sendMagicLink } from './magic-links';
 import { hashPassword, setPassword, userWithPassword } from './passwords';
 import { endSession, refreshSession, startSession } from './sessions';
@@ -32,6 +35,15 @@ export function accountRoutes(router: Router, context: ServerContext): void {
     await setPassword(context, caller, body.password, body.currentPassword);
     return announceAccount(context, caller.id);
   });
+  router.handle(accountEndpoints.setAvatar, async ({ caller, request }) => {
+    await setAvatar(context, caller.id, await readUpload(request, MAX_PICTURE_BYTES));
+    return announceAccount(context, caller.id);
+  });
+  router.handle(accountEndpoints.removeAvatar, async ({ caller }) => {
+    await setAvatar(context, caller.id);
+    return announceAccount(context, caller.id);
+  });
+  router.handle(accountEndpoints.deleteMe, ({ caller }) => deleteAccount(context, caller.id));
   router.handle(accountEndpoints.updateMe, async ({ caller, body }) => {
     await savePreferences(db, caller.id, body);
     return announceAccount(context, caller.id);

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { nameOffence } from '@/rules/report-wording';
 import { DAY_MS } from '@/rules/time';
 import type { ServerContext } from '@/server/context';
-import { sessionRoom } from '@/server/realtime/realtime';
+import { sessionRoom, userRoom } from '@/server/realtime/realtime';
 import { isSigned, sign } from '@/server/signatures';
 import type { SignedIn } from '@/types/accounts';
 import { RefusalError } from '@/types/refusal';
@@ -22,7 +23,10 @@ function toSignedIn(context: ServerContext, user: UserRow, sessionId: string, ge
 }
 
 export async function startSession(context: ServerContext, user: UserRow): Promise<SignedIn> {
-  if (user.state === 'suspended') throw new RefusalError('suspended', 'This account is suspended.');
+  if (user.state === 'suspended') {
+    const why = `This account is suspended for ${nameOffence(user.suspendedFor)}. Only staff can lift that.`;
+    throw new RefusalError('suspended', why, 'email');
+  }
   if (user.state !== 'active') signInAgain();
   const id = randomUUID();
   await context.db
@@ -73,4 +77,9 @@ export async function endSessionsOf(
     .returning('id')
     .execute();
   for (const { id } of ended) context.realtime.io.in(sessionRoom(id)).disconnectSockets(true);
+}
+
+/** For after a commit that deleted all of the user's sessions. */
+export function closeSocketsOf(context: ServerContext, userId: string): void {
+  context.realtime.io.in(userRoom(userId)).disconnectSockets(true);
 }

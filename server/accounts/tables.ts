@@ -3,6 +3,7 @@ import { belongsTo, defaulting, primary, required } from '@/server/db/columns';
 import type { Db, Flag } from '@/server/db/schema';
 import type { ThemeChoice } from '@/types/accounts';
 import type { Audio, Quality } from '@/types/common';
+import type { ReportReason } from '@/types/reports';
 
 interface UsersTable {
   id: string;
@@ -16,6 +17,8 @@ interface UsersTable {
   birthYear: number;
   role: Generated<'user' | 'staff'>;
   state: Generated<'active' | 'suspended' | 'deleted'>;
+  suspendedAt: number | null;
+  suspendedFor: ReportReason | null;
   theme: Generated<ThemeChoice>;
   timezone: string;
   audio: Generated<Audio>;

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { levelOf, shownStreak } from '@/rules/standing';
 import { localDate } from '@/rules/time';
 import type { ServerContext } from '@/server/context';
-import { toFlag, type Db } from '@/server/db/schema';
+import { locked } from '@/server/db/portable';
+import { toFlag, type Db, type Trx } from '@/server/db/schema';
 import { accountChanged } from '@/types/account-events';
 import { MINIMUM_AGE, type Account, type Member, type Newcomer, type Preferences } from '@/types/accounts';
 import { notFound, RefusalError } from '@/types/refusal';
@@ -12,6 +13,12 @@ export async function loadUser(db: Db, id: string): Promise<UserRow> {
   return (
     (await db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst()) ?? notFound('user')
   );
+}
+
+/** Holds the user's row until commit. Undefined once their account is deleted. */
+export function lockUser(trx: Trx, id: string): Promise<UserRow | undefined> {
+  const query = trx.selectFrom('users').selectAll().where('id', '=', id).where('state', '!=', 'deleted');
+  return locked(trx, query).executeTakeFirst();
 }
 
 export function findUserByEmail(db: Db, email: string): Promise<UserRow | undefined> {

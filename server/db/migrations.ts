@@ -7,6 +7,7 @@ import * as media from '@/server/media/tables';
 import * as progress from '@/server/progress/tables';
 import * as reels from '@/server/reels/tables';
 import * as relations from '@/server/relations/tables';
+import * as safety from '@/server/safety/tables';
 import * as schedule from '@/server/schedule/tables';
 import * as serverFacts from './server-facts';
 
@@ -22,4 +23,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '010-progress': progress,
   '020-schedule': schedule,
   '070-reels': reels,
+  '050-safety': safety,
 };

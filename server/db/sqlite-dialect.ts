@@ -22,6 +22,8 @@ export function sqliteDialect(file: string): Dialect {
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
+  // Without this, erased text stays readable in the file's free pages.
+  connection.pragma('secure_delete = ON');
   const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
     memoMethod: (sql) => connection.prepare(sql) as SqliteStatement,

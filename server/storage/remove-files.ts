@@ -18,3 +18,9 @@ export async function removeFilesAfterCommit(
   const present = keys.filter((key) => typeof key === 'string');
   if (present.length > 0) await enqueue(context, db, removeFilesJob, present);
 }
+
+/** For after that commit, where the files must be gone before the answer. The job covers a crash or a failure. */
+export async function removeFilesNow({ media, log }: ServerContext, keys: (string | null)[]): Promise<void> {
+  for (const key of keys.filter((one) => one !== null))
+    await media.remove(key).catch((err) => log.warn({ err }, 'A file could not be removed'));
+}
