@@ -40,7 +40,7 @@ export function usePlayback(request: PlayRequest): Playback {
   const episode = query.data;
   const choices = usePlaybackChoices(episode);
   const progress = usePlaybackProgress(episode);
-  const reports = usePositionReports(request.episodeId, progress);
+  const reports = usePositionReports(request, progress);
 
   const [load, setLoad] = useState<VideoLoad>();
   const [seek, setSeek] = useState<{ toSec: number }>();

@@ -6,6 +6,8 @@ export interface PlayRequest {
   episodeId: string;
   /** Given, it replaces the saved position. */
   startSec?: number;
+  /** Opened at a reel's or a shared clip's time: nothing is saved until 30 s have played. */
+  isGlimpse?: boolean;
 }
 
 interface PlayerState {
@@ -18,14 +20,11 @@ export const usePlayerState = create<PlayerState>(() => ({ isMini: false }));
 let lastSerial = 0;
 
 /** Shows the episode full screen. One that is already open carries on, unless `startSec` says where. */
-export function openPlayer(episodeId: string, { startSec }: { startSec?: number } = {}): void {
-  usePlayerState.setState(({ request }) => ({
-    isMini: false,
-    request:
-      request?.episodeId === episodeId && startSec === undefined
-        ? request
-        : { serial: ++lastSerial, episodeId, startSec },
-  }));
+export function openPlayer(episodeId: string, start: Pick<PlayRequest, 'startSec' | 'isGlimpse'> = {}): void {
+  usePlayerState.setState(({ request }) => {
+    const carriesOn = request?.episodeId === episodeId && !request.isGlimpse && start.startSec === undefined;
+    return { isMini: false, request: carriesOn ? request : { serial: ++lastSerial, episodeId, ...start } };
+  });
 }
 
 /** Moves on to another episode at the player's present size. */
