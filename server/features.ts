@@ -8,6 +8,7 @@ import { mediaFeature } from './media/feature';
 import { libraryFeature } from './library/feature';
 import { progressFeature } from './progress/feature';
 import { safetyFeature } from './safety/feature';
+import { relationsFeature } from './relations/feature';
 import { scheduleFeature } from './schedule/feature';
 import { storageFeature } from './storage/feature';
 
@@ -23,5 +24,6 @@ export const FEATURES: Feature[] = [
   progressFeature,
   libraryFeature,
   scheduleFeature,
+  relationsFeature,
   safetyFeature,
 ];

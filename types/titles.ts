@@ -30,3 +30,15 @@ export const episodeSummarySchema = z.object({
   hasDub: z.boolean(),
 });
 export type EpisodeSummary = z.infer<typeof episodeSummarySchema>;
+
+/** An episode as a status, a chat card, a reel or a party names it. */
+export const episodeCardSchema = z.object({
+  episodeId: idSchema,
+  number: z.number(),
+  name: z.string().nullable(),
+  durationSec: z.int(),
+  titleId: idSchema,
+  titleName: z.string(),
+  coverUrl: z.string().nullable(),
+});
+export type EpisodeCard = z.infer<typeof episodeCardSchema>;

@@ -2,12 +2,14 @@ import type { ReactNode } from 'react';
 import PlayerLayer from '@/components/player/PlayerLayer';
 import { useAccountSync } from '@/hooks/use-account-sync';
 import { useAlertDelivery } from '@/hooks/use-alert-delivery';
+import { useCommunitySync } from '@/hooks/use-community-sync';
 import { useDownloadRunner } from '@/hooks/use-downloads';
 import { useProgressSync } from '@/hooks/use-progress-sync';
 
 /** What runs, and what floats above every page, for as long as an account is signed in. */
 export default function SignedInLayer(): ReactNode {
   useAccountSync();
+  useCommunitySync();
   useDownloadRunner();
   useProgressSync();
   useAlertDelivery();

@@ -6,6 +6,7 @@ import * as library from '@/server/library/tables';
 import * as media from '@/server/media/tables';
 import * as progress from '@/server/progress/tables';
 import * as reels from '@/server/reels/tables';
+import * as presence from '@/server/relations/presence-tables';
 import * as relations from '@/server/relations/tables';
 import * as safety from '@/server/safety/tables';
 import * as schedule from '@/server/schedule/tables';
@@ -22,6 +23,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '007-relations': relations,
   '010-progress': progress,
   '020-schedule': schedule,
+  '040-presence': presence,
   '070-reels': reels,
   '050-safety': safety,
 };

@@ -1,3 +1,4 @@
+import { sql, type Expression, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import type { Paged } from '@/types/common';
 import { RefusalError } from '@/types/refusal';
@@ -12,6 +13,18 @@ export function readCursor(cursor: string | undefined): Cursor | undefined {
   const parsed = cursorSchema.safeParse(cursor.split('~'));
   if (!parsed.success) throw new RefusalError('invalid', 'That cursor is not one of ours.', 'cursor');
   return parsed.data;
+}
+
+/** A condition for the rows that follow the cursor, in a list ordered by these two columns. */
+export function pastCursor(
+  cursor: string | undefined,
+  [sortColumn, idColumn]: [string, string],
+  order: 'asc' | 'desc' = 'desc',
+): Expression<SqlBool> {
+  const end = readCursor(cursor);
+  if (!end) return sql`1 = 1`;
+  const beyond = sql.raw(order === 'desc' ? '<' : '>');
+  return sql`(${sql.ref(sortColumn)}, ${sql.ref(idColumn)}) ${beyond} (cast(${end[0]} as bigint), ${end[1]})`;
 }
 
 /** `rows` come from a query limited to `size + 1`; the extra row shows that there is more. */

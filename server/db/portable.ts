@@ -1,4 +1,4 @@
-import { PostgresAdapter, type Compilable, type SelectQueryBuilder } from 'kysely';
+import { PostgresAdapter, sql, type Compilable, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Db, Tables } from './schema';
 
 export function isPostgres(db: Db): boolean {
@@ -11,6 +11,11 @@ export function locked<Table extends keyof Tables, Row>(
   query: SelectQueryBuilder<Tables, Table, Row>,
 ): SelectQueryBuilder<Tables, Table, Row> {
   return isPostgres(db) ? query.forNoKeyUpdate() : query;
+}
+
+/** A text column compared byte by byte, as SQLite does, whatever the locale of a PostgreSQL database. */
+export function bytewise(db: Db, column: string): RawBuilder<string> {
+  return isPostgres(db) ? sql`${sql.ref(column)} collate "C"` : sql`${sql.ref(column)}`;
 }
 
 export function isUniqueViolation(error: unknown): boolean {

@@ -1,5 +1,5 @@
-import { sql, type Expression, type SqlBool } from 'kysely';
-import type { Db } from '@/server/db/schema';
+import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import type { Db, Tables } from '@/server/db/schema';
 import { RefusalError } from '@/types/refusal';
 
 // The one answer to "may A see or reach B?", for HTTP and sockets alike.
@@ -9,7 +9,7 @@ export function orderedPair(userId: string, otherId: string): { userA: string; u
 }
 
 /** A condition for any list: the user in `userColumn` still exists, and neither has blocked the other. */
-export function visibleTo(viewerId: string, userColumn: string): Expression<SqlBool> {
+export function visibleTo(viewerId: string | Expression<string>, userColumn: string): Expression<SqlBool> {
   const other = sql.ref(userColumn);
   return sql<SqlBool>`(
     not exists (select 1 from "blocks" "own" where "own"."blockerId" = ${viewerId} and "own"."blockedId" = ${other})
@@ -27,17 +27,23 @@ export async function canSee(db: Db, viewerId: string, otherId: string): Promise
   return (await query.executeTakeFirst()) !== undefined;
 }
 
-/** Accepted friends who may be messaged, called or invited. */
-export async function friendIdsOf(db: Db, userId: string): Promise<string[]> {
+/** Each of the users beside each of their accepted friends, who may be messaged, called or invited. */
+export function friendPairsOf(
+  db: Db,
+  userIds: string[],
+): SelectQueryBuilder<Tables, 'friendships', { userId: string; friendId: string }> {
   const side = (own: 'userA' | 'userB', other: 'userA' | 'userB') =>
     db
       .selectFrom('friendships')
-      .select((eb) => eb.ref(other).as('id'))
-      .where(own, '=', userId)
+      .select((eb) => [eb.ref(own).as('userId'), eb.ref(other).as('friendId')])
+      .where(own, 'in', userIds)
       .where('state', '=', 'accepted')
-      .where(visibleTo(userId, `friendships.${other}`));
-  const rows = await side('userA', 'userB').unionAll(side('userB', 'userA')).execute();
-  return rows.map(({ id }) => id);
+      .where((eb) => visibleTo(eb.ref(`friendships.${own}`), `friendships.${other}`));
+  return side('userA', 'userB').unionAll(side('userB', 'userA'));
+}
+
+export async function friendIdsOf(db: Db, userId: string): Promise<string[]> {
+  return (await friendPairsOf(db, [userId]).execute()).map(({ friendId }) => friendId);
 }
 
 /** The refusal is the same for a stranger and a block, so that it does not reveal the block. */

@@ -1,0 +1,21 @@
+import { useQueryClient, type QueryKey } from '@tanstack/react-query';
+import { presenceChanged, relationChanged } from '@/types/relations';
+import { COMMUNITY_KEY, ONLINE_FRIENDS_KEY } from './use-friends';
+import { useServerEvent } from './use-server-event';
+
+/** Keeps friends, presence, statuses and clans current while an account is signed in. */
+export function useCommunitySync(): void {
+  const queryClient = useQueryClient();
+  // A first fetch under way may have been answered before the change, and invalidating alone would not restart it.
+  const refresh = (queryKey: QueryKey): void =>
+    void queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }));
+
+  useServerEvent(relationChanged, () => refresh(COMMUNITY_KEY));
+  useServerEvent(presenceChanged, ({ userId, isOnline }) => {
+    const known = queryClient.getQueryState<string[]>(ONLINE_FRIENDS_KEY);
+    if (!known?.data || known.isInvalidated || known.fetchStatus !== 'idle')
+      return refresh(ONLINE_FRIENDS_KEY);
+    const others = known.data.filter((id) => id !== userId);
+    queryClient.setQueryData(ONLINE_FRIENDS_KEY, isOnline ? [...others, userId] : others);
+  });
+}
