@@ -27,6 +27,8 @@ export interface Feature {
   addDemo?(context: ServerContext): Promise<void>;
   /** Runs inside the transaction that makes the episodes playable. */
   onPublished?(context: ServerContext, trx: Trx, publication: Publication): Promise<void>;
+  /** Runs once the episodes' rows are gone, to remove the files that were made from them. */
+  onEpisodesRemoved?(context: ServerContext, episodeIds: string[]): Promise<void>;
   /** Runs inside an import's transaction, once its titles are saved. May return a line for the summary. */
   onTitlesImported?(context: ServerContext, trx: Trx, records: SourceRecord[]): Promise<string | void>;
   /** When media added with no time of its own should come out, if this feature knows. */

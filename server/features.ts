@@ -9,6 +9,7 @@ import { libraryFeature } from './library/feature';
 import { progressFeature } from './progress/feature';
 import { safetyFeature } from './safety/feature';
 import { relationsFeature } from './relations/feature';
+import { reelsFeature } from './reels/feature';
 import { scheduleFeature } from './schedule/feature';
 import { storageFeature } from './storage/feature';
 
@@ -26,4 +27,5 @@ export const FEATURES: Feature[] = [
   scheduleFeature,
   relationsFeature,
   safetyFeature,
+  reelsFeature,
 ];

@@ -121,6 +121,7 @@ export async function removeByNumber(
   episodes: { titleId: string; number: number }[],
 ): Promise<number> {
   const folderKeys = new Set<string>();
+  const episodeIds: string[] = [];
   let found = 0;
   await context.db.transaction().execute(async (trx) => {
     for (const { titleId, number } of episodes) {
@@ -136,10 +137,12 @@ export async function removeByNumber(
         .returning('id')
         .execute();
       for (const { folderKey } of media) folderKeys.add(folderKey);
+      for (const { id } of released) episodeIds.push(id);
       if (media.length + released.length > 0) found += 1;
     }
   });
   for (const folderKey of folderKeys) await removeIfUnused(context, folderKey);
+  for (const feature of context.features) await feature.onEpisodesRemoved?.(context, episodeIds);
   return found;
 }
 

@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+import { toInstant } from '@/rules/time';
+import { loadUser, toMember } from '@/server/accounts/users';
+import type { ServerContext } from '@/server/context';
+import { readCursor, toPage } from '@/server/db/paging';
+import type { Trx } from '@/server/db/schema';
+import { visibleTo } from '@/server/relations/reach';
+import type { Paged } from '@/types/common';
+import type { ReelComment } from '@/types/reels';
+import { notFound } from '@/types/refusal';
+import { changeCount, lockLiveReel, selectLiveReel } from './live-reels';
+
+const PAGE_SIZE = 30;
+
+export async function listComments(
+  context: ServerContext,
+  viewerId: string,
+  reelId: string,
+  cursor: string | undefined,
+): Promise<Paged<ReelComment>> {
+  const before = readCursor(cursor);
+  if (!(await selectLiveReel(context.db, viewerId, reelId).executeTakeFirst())) notFound('reel');
+  let query = context.db
+    .selectFrom('reelComments as note')
+    .innerJoin('users', 'users.id', 'note.authorId')
+    .select(['note.id', 'note.authorId', 'note.text', 'note.createdAt', 'users.username', 'users.avatarKey'])
+    .where('note.reelId', '=', reelId)
+    .where('note.state', '=', 'live')
+    .where(visibleTo(viewerId, 'note.authorId'))
+    .orderBy('note.createdAt', 'desc')
+    .orderBy('note.id', 'desc')
+    .limit(PAGE_SIZE + 1);
+  if (before)
+    query = query.where((eb) => eb(eb.refTuple('note.createdAt', 'note.id'), '<', eb.tuple(...before)));
+  return toPage(
+    await query.execute(),
+    PAGE_SIZE,
+    (row) => [row.createdAt, row.id],
+    (row) => ({
+      id: row.id,
+      author: toMember(context, { ...row, id: row.authorId }),
+      text: row.text,
+      createdAt: toInstant(row.createdAt),
+    }),
+  );
+}
+
+export function addComment(
+  context: ServerContext,
+  authorId: string,
+  reelId: string,
+  text: string,
+): Promise<ReelComment> {
+  return context.db.transaction().execute(async (trx) => {
+    await lockLiveReel(trx, authorId, reelId);
+    const row = {
+      id: randomUUID(),
+      reelId,
+      authorId,
+      text,
+      state: 'live',
+      createdAt: context.now(),
+    } as const;
+    await trx.insertInto('reelComments').values(row).execute();
+    await changeCount(trx, reelId, 'commentCount', 1);
+    const author = toMember(context, await loadUser(trx, authorId));
+    return { id: row.id, author, text, createdAt: toInstant(row.createdAt) };
+  });
+}
+
+/** Says whether there was a live comment to remove. Given `authorId`, only that member's counts. */
+export async function removeComment(trx: Trx, which: { id: string; authorId?: string }): Promise<boolean> {
+  const removed = await trx
+    .updateTable('reelComments')
+    .set({ state: 'removed', text: '' })
+    .where((eb) => eb.and({ ...which, state: 'live' as const }))
+    .returning('reelId')
+    .executeTakeFirst();
+  if (removed) await changeCount(trx, removed.reelId, 'commentCount', -1);
+  return removed !== undefined;
+}

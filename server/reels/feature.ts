@@ -1,0 +1,15 @@
+import type { Feature } from '@/server/feature';
+import { eraseReelsOf, removeReelFiles, sweepReelFiles } from './clean-up';
+import { cutReelJob } from './cutting';
+import { addDemoReels } from './demo-reels';
+import { reportableComment, reportableReel } from './reportable';
+import { reelRoutes } from './routes';
+
+export const reelsFeature: Feature = {
+  routes: reelRoutes,
+  jobs: [cutReelJob, sweepReelFiles],
+  reportable: { reel: reportableReel, comment: reportableComment },
+  addDemo: addDemoReels,
+  onEpisodesRemoved: removeReelFiles,
+  eraseUser: eraseReelsOf,
+};
