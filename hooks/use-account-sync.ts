@@ -5,7 +5,8 @@ import { fetchAccount, savePreferences } from '@/services/accounts-api';
 import { deviceTimeZone } from '@/services/device/time-zone';
 import { keepRealtimeConnected } from '@/services/realtime';
 import { storeAccount } from '@/services/session';
-import { accountChanged } from '@/types/account-events';
+import { clearDevice } from '@/services/sign-out';
+import { accountChanged, accountDeleted } from '@/types/account-events';
 import { useOnConnect, useServerEvent } from './use-server-event';
 
 async function catchUp(): Promise<void> {
@@ -20,6 +21,7 @@ export function useAccountSync(): void {
   const queryClient = useQueryClient();
   useEffect(keepRealtimeConnected, []);
   useServerEvent(accountChanged, (account) => void storeAccount(account));
+  useServerEvent(accountDeleted, ({ id }) => void clearDevice(id));
   useOnConnect(() => {
     catchUp().catch(() => undefined);
     // Whatever was read before this connection may have missed an event.

@@ -5,14 +5,16 @@ import { RefusalError } from '@/types/refusal';
 import { useCheckedForm } from './use-checked-form';
 import { BLANK_NEWCOMER, type FormOf } from './use-entry-forms';
 
-type LinkOutcome = 'signedIn' | 'newcomer' | 'expired';
+type LinkOutcome = 'signedIn' | 'newcomer' | 'expired' | { suspension: string };
 
 async function tryLink(token: string): Promise<LinkOutcome> {
   try {
     await redeemMagicLink(token);
     return 'signedIn';
   } catch (error) {
-    const code = error instanceof RefusalError && error.code;
+    if (!(error instanceof RefusalError)) throw error;
+    const { code, message } = error;
+    if (code === 'suspended') return { suspension: message };
     if (code === 'details_needed') return 'newcomer';
     if (code === 'link_expired' || code === 'invalid') return 'expired';
     throw error;

@@ -15,7 +15,8 @@ const DEVICE_CLEAN_UPS: ((userId: string) => Promise<void>)[] = [
   clearNotifications,
 ];
 
-async function clearDevice(userId: string): Promise<void> {
+/** Safe to repeat: a device that deletes its account hears of it by the answer and by the socket. */
+export async function clearDevice(userId: string): Promise<void> {
   await dropTokens();
   for (const cleanUp of DEVICE_CLEAN_UPS) await cleanUp(userId).catch(reportError);
   await clearAccountStorage(userId);

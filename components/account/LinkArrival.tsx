@@ -24,13 +24,24 @@ export default function LinkArrival({ token }: LinkArrivalProps): ReactNode {
       </>
     );
   }
+  const back = { label: 'Back to Sign in', onPress: () => router.replace('/sign-in') };
+  if (typeof outcome.data === 'object') {
+    return (
+      <StateMessage
+        icon="account-lock-outline"
+        title="You cannot sign in"
+        detail={outcome.data.suspension}
+        action={back}
+      />
+    );
+  }
   if (outcome.data === 'expired') {
     return (
       <StateMessage
         icon="link-variant-off"
         title="This link no longer works"
         detail="It has expired or was already used. Ask for a new one."
-        action={{ label: 'Back to Sign in', onPress: () => router.replace('/sign-in') }}
+        action={back}
       />
     );
   }

@@ -6,6 +6,7 @@ import { RADIUS, SPACE } from '@/constants/metrics';
 import { usePalette } from '@/hooks/use-palette';
 import { absoluteUrl } from '@/store/session-store';
 import type { Report } from '@/types/reports';
+import ReportedRecording from './ReportedRecording';
 
 interface ReportPreviewProps {
   preview: Report['preview'];
@@ -30,6 +31,7 @@ export default function ReportPreview({ preview: { text, media } }: ReportPrevie
           style={styles.media}
         />
       )}
+      {media && media.kind !== 'picture' && <ReportedRecording kind={media.kind} url={media.url} />}
     </View>
   );
 }

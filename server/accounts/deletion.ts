@@ -3,6 +3,7 @@ import type { ServerContext } from '@/server/context';
 import { emptyWriteAheadLog, eraseRowInChunks } from '@/server/db/erase-rows';
 import { enqueue, type Job } from '@/server/jobs/job';
 import { removeFilesAfterCommit, removeFilesJob } from '@/server/storage/remove-files';
+import { accountDeleted } from '@/types/account-events';
 import { relationChanged } from '@/types/relations';
 import { closeSocketsOf } from './sessions';
 import { lockUser } from './users';
@@ -74,5 +75,6 @@ export async function deleteAccount(context: ServerContext, userId: string): Pro
     await removeFilesAfterCommit(context, trx, [user.avatarKey]);
     await enqueue(context, trx, eraseAccountJob, userId, { key: userId });
   });
+  context.realtime.toUsers(userId, accountDeleted, { id: userId });
   closeSocketsOf(context, userId);
 }

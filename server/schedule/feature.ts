@@ -1,6 +1,7 @@
 import type { Feature } from '@/server/feature';
 import { announce, tellFollowers } from './announce';
 import { scheduleCommands } from './commands';
+import { forgetFollower } from './forget-follower';
 import { importAiringSchedules } from './import-schedule';
 import { broadcastScheduleChange, markScheduleChanged, recordUnscheduled, releaseTimeOf } from './releases';
 import { scheduleRoutes } from './routes';
@@ -9,6 +10,7 @@ export const scheduleFeature: Feature = {
   routes: scheduleRoutes,
   jobs: [tellFollowers, broadcastScheduleChange],
   commands: scheduleCommands,
+  eraseUser: forgetFollower,
   onTitlesImported: importAiringSchedules,
   releaseTimeOf: (_context, trx, slot) => releaseTimeOf(trx, slot),
   async onPublished(context, trx, publication) {
