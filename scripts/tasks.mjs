@@ -1,5 +1,5 @@
 // The npm scripts. Only Node's own modules are imported up here: a fresh clone has no others yet.
-import { resolve } from 'node:path';
+import { realpathSync, rmSync } from 'node:fs';
 import { ensurePackages, ensureWebBuild, run } from './set-up.mjs';
 import { ensurePrograms } from './system-programs.mjs';
 
@@ -8,7 +8,6 @@ const [task, ...taskArguments] = process.argv.slice(2);
 /** Runs in this process, so that signals and the exit code are the program's own. */
 async function runProgram(args) {
   await import('./build-server.mjs');
-  process.env.WEB_DIR ??= resolve('dist/web');
   process.argv.splice(2, Infinity, ...args);
   await import('../dist/server/main.mjs');
 }
@@ -31,9 +30,20 @@ const TASKS = {
     await runProgram(taskArguments.length > 0 ? taskArguments : ['--help']);
   },
   async test() {
-    await setUp(['ffmpeg', 'chromium', 'postgresql']);
+    await setUp(['ffmpeg', 'chromium', 'postgresql', 'redis']);
     run('npx vitest run --maxWorkers=2');
     run('npx jest --maxWorkers=2 --forceExit');
+  },
+  /** npm calls this after every install too, but only a package that is being made needs the builds. */
+  async prepare() {
+    const isForGitInstall =
+      process.env.INIT_CWD && !realpathSync(process.env.INIT_CWD).startsWith(realpathSync('.'));
+    if (!isForGitInstall && !['pack', 'publish'].includes(process.env.npm_command)) return;
+    ensurePackages();
+    ensureWebBuild();
+    // Parts of earlier builds would be packed too.
+    rmSync('dist/server', { recursive: true, force: true });
+    await import('./build-server.mjs');
   },
   async bench() {
     await setUp(['ffmpeg', 'chromium', 'nginx']);

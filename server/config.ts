@@ -13,6 +13,9 @@ const settingsSchema = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, 'Use a postgres:// address.')
     .optional(),
+  REDIS_URL: z.url({ protocol: /^rediss?$/, error: 'Use a redis:// address.' }).optional(),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: z.coerce.number().int().min(1).max(65535).optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: z.string().optional(),
   TRUST_PROXY: z.string().optional(),

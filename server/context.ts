@@ -22,6 +22,8 @@ export interface ServerContext {
   realtime: Realtime;
   rateLimits: RateLimits;
   features: Feature[];
+  /** Present when metrics are on. `call` is a route's pattern or an event's name, never what a caller sent. */
+  recordCall?(call: string, outcome: string, elapsedMs: number): void;
   /** Registers work to do at shutdown, while the database is still open. */
   onClose(cleanUp: () => unknown): void;
   close(): Promise<void>;

@@ -1,4 +1,5 @@
 import { accountsFeature } from './accounts/feature';
+import { backupFeature } from './backup/feature';
 import { catalogueFeature } from './catalogue/feature';
 import { downloadsFeature } from './downloads/feature';
 import { demoFeature } from './demo/feature';
@@ -17,6 +18,7 @@ import { storageFeature } from './storage/feature';
 export const FEATURES: Feature[] = [
   accountsFeature,
   storageFeature,
+  backupFeature,
   downloadsFeature,
   catalogueFeature,
   mediaFeature,

@@ -2,6 +2,7 @@ import type { AddressInfo } from 'node:net';
 import type { Endpoint } from '@/types/endpoint';
 import type { ClientEvent } from '@/types/socket-event';
 import type { ServerContext } from './context';
+import { oneServerAtATime } from './db/portable';
 import { addDemoOnce } from './demo/add-demo-once';
 import { buildApp } from './http/build-app';
 import { startWorker, type Worker } from './jobs/worker';
@@ -17,7 +18,11 @@ export interface RunningServer {
 
 /** Serves until `context.close()`. */
 export async function startServer(context: ServerContext): Promise<RunningServer> {
-  await addDemoOnce(context);
+  const { REDIS_URL, METRICS_PORT } = context.config;
+  // These two load on use, which keeps a single server small.
+  if (REDIS_URL) await (await import('./cluster/join-cluster')).joinCluster(context, REDIS_URL);
+  if (METRICS_PORT) await (await import('./metrics/serve-metrics')).serveMetrics(context, METRICS_PORT);
+  await oneServerAtATime(context.db, () => addDemoOnce(context));
   const { app, endpoints } = await buildApp(context);
   const events = attachSockets(app.server, context);
   const worker = await startWorker(context);

@@ -1,31 +1,32 @@
+#!/usr/bin/env node
+import { fileURLToPath } from 'node:url';
 import { Command } from 'commander';
-import { publicUrlOf, readConfig } from '@/server/config';
-import { openContext } from '@/server/context';
+import { readConfig } from '@/server/config';
 import { FEATURES } from '@/server/features';
-import { startServer } from '@/server/start-server';
+import { outageRefusalOf } from '@/server/http/to-refusal';
 import { RefusalError } from '@/types/refusal';
 import { createCommandRunner } from './command-runner';
+import { serve } from './serve';
 
-async function serve(): Promise<void> {
-  const context = await openContext(readConfig(process.env), FEATURES);
-  await startServer(context).catch(async (error) => {
-    await context.close();
-    throw error;
-  });
-  console.log(`Anime Watching Social is running at ${publicUrlOf(context.config)}`);
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => void context.close().then(() => process.exit(0)));
-  }
-}
+// The built program lies in dist/server, beside dist/web.
+process.env.WEB_DIR ??= fileURLToPath(new URL('../web', import.meta.url));
 
 const program = new Command('anime-watching-social').description(
   'Serves the app, or runs one admin command.',
 );
-program.command('serve', { isDefault: true }).description('migrate and serve').action(serve);
+program
+  .command('serve')
+  .description('migrate and serve; the default')
+  .action(() => serve(readConfig(process.env)).then(() => process.exit(0)));
 for (const feature of FEATURES) feature.commands?.(program, createCommandRunner(FEATURES));
 
-program.parseAsync().catch((error: NodeJS.ErrnoException) => {
-  // A refusal or a system error names its cause; anything else is our fault and needs its stack.
-  console.error(error instanceof RefusalError || error.code ? error.message || error.code : error);
-  process.exit(1);
-});
+const given = process.argv.slice(2);
+program
+  .parseAsync(given.length > 0 ? given : ['serve'], { from: 'user' })
+  .catch((error: NodeJS.ErrnoException) => {
+    // A refusal or a system error names its cause; anything else is our fault and needs its stack.
+    const cause = error instanceof RefusalError || error.code ? error.message || error.code : error;
+    const outage = outageRefusalOf(error);
+    console.error(outage ? `${outage.message} (${error.message || error.code})` : cause);
+    process.exit(1);
+  });

@@ -21,6 +21,16 @@ async function postgresDialect(connectionString: string, log: Logger): Promise<D
   return new PostgresDialect({ pool });
 }
 
+/** Opens a SQLite file other than the install's own, for the length of `work`. */
+export async function withSqliteFile(file: string, work: (db: Db) => Promise<void>): Promise<void> {
+  const db = new Kysely<Tables>({ dialect: sqliteDialect(file) });
+  try {
+    await work(db);
+  } finally {
+    await db.destroy();
+  }
+}
+
 export async function connectDatabase(config: Config, log: Logger): Promise<Db> {
   const dialect = config.DATABASE_URL
     ? await postgresDialect(config.DATABASE_URL, log)

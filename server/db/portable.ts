@@ -18,6 +18,15 @@ export function bytewise(db: Db, column: string): RawBuilder<string> {
   return isPostgres(db) ? sql`${sql.ref(column)} collate "C"` : sql`${sql.ref(column)}`;
 }
 
+/** For start-up work that servers starting together must not do twice. A killed holder's lock lifts itself. */
+export async function oneServerAtATime(db: Db, work: () => Promise<void>): Promise<void> {
+  if (!isPostgres(db)) return work();
+  await db.transaction().execute(async (holder) => {
+    await sql`select pg_advisory_xact_lock(hashtext('anime-watching-social start-up'))`.execute(holder);
+    await work();
+  });
+}
+
 export function isUniqueViolation(error: unknown): boolean {
   const code = (error as { code?: string } | null)?.code ?? '';
   return ['23505', 'SQLITE_CONSTRAINT_UNIQUE', 'SQLITE_CONSTRAINT_PRIMARYKEY'].includes(code);

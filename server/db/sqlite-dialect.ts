@@ -1,10 +1,22 @@
 import Database from 'better-sqlite3';
 import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
-import type { DatabaseConnection, Dialect, SqliteStatement } from 'kysely';
+import type { DatabaseConnection, Dialect, SqliteDialectConfig, SqliteStatement } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
-/** Takes the write lock up front: a deferred transaction fails at once if an admin command wrote meanwhile. */
 class WriteFirstDriver extends SqliteDriver {
+  constructor(
+    config: SqliteDialectConfig,
+    private readonly database: Database.Database,
+  ) {
+    super(config);
+  }
+
+  /** On a full disk SQLite has rolled back already, and a second rollback's error would hide the cause. */
+  override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+    if (this.database.inTransaction) await super.rollbackTransaction(connection);
+  }
+
+  /** Takes the write lock up front: a deferred transaction fails at once if an admin command wrote meanwhile. */
   override async beginTransaction(connection: DatabaseConnection): Promise<void> {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
   }
@@ -32,7 +44,7 @@ export function sqliteDialect(file: string): Dialect {
     database: { prepare: (sql: string) => statements.memo(sql), close: () => connection.close() },
   };
   const dialect = new SqliteDialect(config);
-  dialect.createDriver = () => new WriteFirstDriver(config);
+  dialect.createDriver = () => new WriteFirstDriver(config, connection);
   dialect.createAdapter = () => new TransactionalDdlAdapter();
   return dialect;
 }

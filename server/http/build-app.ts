@@ -36,6 +36,17 @@ export async function buildApp(
     );
     done();
   });
+  const { recordCall } = context;
+  if (recordCall) {
+    app.addHook('onResponse', (request, reply, done) => {
+      recordCall(
+        `${request.method} ${request.routeOptions.url ?? 'unknown'}`,
+        String(reply.statusCode),
+        reply.elapsedTime,
+      );
+      done();
+    });
+  }
   app.setErrorHandler((error, _request, reply) => {
     const refusal = toRefusal(error, context.log);
     return reply.code(REFUSAL_STATUS[refusal.code]).type('application/json').send(refusal);

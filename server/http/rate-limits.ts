@@ -1,4 +1,5 @@
-import { RateLimiterMemory, type RateLimiterAbstract } from 'rate-limiter-flexible';
+import type { Redis } from 'ioredis';
+import { RateLimiterMemory, RateLimiterRedis, type RateLimiterAbstract } from 'rate-limiter-flexible';
 import type { RateBucket } from '@/types/endpoint';
 import { RefusalError } from '@/types/refusal';
 
@@ -20,12 +21,30 @@ export interface RateLimits {
   spend(bucket: Bucket, key: string): Promise<void>;
 }
 
-export function createRateLimits(enabled: boolean): RateLimits {
+interface SharedCounts {
+  redis: Redis;
+  prefix: string;
+}
+
+function createLimiter(bucket: Bucket, shared: SharedCounts | undefined): RateLimiterAbstract {
+  const local = new RateLimiterMemory(ALLOWANCES[bucket]);
+  if (!shared) return local;
+  // While Redis is away, each server counts by itself.
+  return new RateLimiterRedis({
+    ...ALLOWANCES[bucket],
+    storeClient: shared.redis,
+    keyPrefix: `${shared.prefix}:${bucket}`,
+    rejectIfRedisNotReady: true,
+    insuranceLimiter: local,
+  });
+}
+
+export function createRateLimits(enabled: boolean, shared?: SharedCounts): RateLimits {
   const limiters: Partial<Record<Bucket, RateLimiterAbstract>> = {};
   return {
     async spend(bucket, key) {
       if (!enabled) return;
-      const limiter = (limiters[bucket] ??= new RateLimiterMemory(ALLOWANCES[bucket]));
+      const limiter = (limiters[bucket] ??= createLimiter(bucket, shared));
       const { consumedPoints, msBeforeNext } = await limiter.penalty(key);
       if (consumedPoints > ALLOWANCES[bucket].points) {
         throw new RefusalError('rate_limited', `Too many tries. Wait ${Math.ceil(msBeforeNext / 1000)} s.`);

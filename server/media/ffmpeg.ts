@@ -5,6 +5,7 @@ import { RefusalError } from '@/types/refusal';
 // Playlist formats are left out: they would make ffmpeg open other files or addresses.
 const CONTAINERS = 'matroska,webm,mov,mp4,avi,mpegts,mpeg,ogg,flv,asf,aac,mp3,flac,wav,ac3,eac3';
 const KEPT_ERROR_CHARS = 2000;
+const DISK_FULL = 'No space left';
 
 export interface ToolOptions {
   cwd?: string;
@@ -17,7 +18,7 @@ export function inputArgs(file: string): string[] {
 }
 
 function failureOf(tool: string, errors: string): RefusalError {
-  if (errors.includes('No space left')) return new RefusalError('disk_full', "The server's disk is full.");
+  if (errors.includes(DISK_FULL)) return new RefusalError('disk_full', "The server's disk is full.");
   const lastLine = errors
     .trim()
     .split('\n')
@@ -50,6 +51,7 @@ export function runTool(
       const advice = `${tool} is not installed. Install ffmpeg with the system's package manager.`;
       reject(error.code === 'ENOENT' ? new RefusalError('not_set_up', advice) : error);
     });
-    child.on('close', (code) => (code === 0 ? resolve(output) : reject(failureOf(tool, errors))));
+    // ffmpeg can exit with 0 after the disk filled, leaving a file cut short.
+    child.on('close', (code) => code === 0 && !errors.includes(DISK_FULL) ? resolve(output) : reject(failureOf(tool, errors)));
   });
 }

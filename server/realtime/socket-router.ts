@@ -85,7 +85,10 @@ export function attachSockets(httpServer: HttpServer, context: ServerContext): C
     socket.onAny((name: string, ...args: unknown[]) => {
       const acknowledge = args.at(-1);
       queue = queue.then(async () => {
+        const startedAt = performance.now();
         const result = await answer(connection, name, args[0]);
+        const outcome = result.ok ? 'ok' : result.code;
+        context.recordCall?.(handlers.has(name) ? name : 'unknown', outcome, performance.now() - startedAt);
         if (typeof acknowledge === 'function') acknowledge(result);
       });
     });

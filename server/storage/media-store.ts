@@ -11,6 +11,8 @@ export const PICTURE_URL_LIFETIME_MS = 60 * DAY_MS;
 const DEFAULT_URL_LIFETIME_MS = 12 * HOUR_MS;
 const KEY_PATTERN = /^[\w-][\w.-]*(\/[\w-][\w.-]*)*$/;
 
+export const isMediaKey = (key: string): boolean => KEY_PATTERN.test(key);
+
 export interface UrlOptions {
   /** The URL lasts between half of this and all of it. */
   lifetimeMs?: number;
@@ -35,7 +37,7 @@ export function createMediaStore(folder: string, secret: string, now: () => numb
   const signedText = (expiresAt: string, scope: string, key: string): string =>
     `${expiresAt}.${scope}.${scope === 'd' ? dirname(key) : key}`;
 
-  const pathOf = (key: string): string => (KEY_PATTERN.test(key) ? join(folder, key) : notFound('file'));
+  const pathOf = (key: string): string => (isMediaKey(key) ? join(folder, key) : notFound('file'));
 
   const urlOf: MediaStore['urlOf'] = (key, { lifetimeMs = DEFAULT_URL_LIFETIME_MS, wholeFolder } = {}) => {
     // Rounded, so that everyone gets the same URL for a while and a proxy can cache it.
