@@ -1,10 +1,12 @@
 import { spawn } from 'node:child_process';
+import { statfs } from 'node:fs/promises';
 import { resolve as resolvePath } from 'node:path';
 import { RefusalError } from '@/types/refusal';
 
 // Playlist formats are left out: they would make ffmpeg open other files or addresses.
 const CONTAINERS = 'matroska,webm,mov,mp4,avi,mpegts,mpeg,ogg,flv,asf,aac,mp3,flac,wav,ac3,eac3';
 const KEPT_ERROR_CHARS = 2000;
+const LEAST_FREE_BYTES = 1024 * 1024;
 const DISK_FULL = 'No space left';
 
 export interface ToolOptions {
@@ -17,8 +19,16 @@ export function inputArgs(file: string): string[] {
   return ['-protocol_whitelist', 'file', '-format_whitelist', CONTAINERS, '-i', `file:${resolvePath(file)}`];
 }
 
+const diskFull = (): RefusalError => new RefusalError('disk_full', "The server's disk is full.");
+
+/** The HLS writer does not report a failed write at all. */
+export async function refuseIfDiskFilled(folder: string): Promise<void> {
+  const { bavail, bsize } = await statfs(folder);
+  if (bavail * bsize < LEAST_FREE_BYTES) throw diskFull();
+}
+
 function failureOf(tool: string, errors: string): RefusalError {
-  if (errors.includes(DISK_FULL)) return new RefusalError('disk_full', "The server's disk is full.");
+  if (errors.includes(DISK_FULL)) return diskFull();
   const lastLine = errors
     .trim()
     .split('\n')
@@ -52,6 +62,8 @@ export function runTool(
       reject(error.code === 'ENOENT' ? new RefusalError('not_set_up', advice) : error);
     });
     // ffmpeg can exit with 0 after the disk filled, leaving a file cut short.
-    child.on('close', (code) => code === 0 && !errors.includes(DISK_FULL) ? resolve(output) : reject(failureOf(tool, errors)));
+    child.on('close', (code) =>
+      code === 0 && !errors.includes(DISK_FULL) ? resolve(output) : reject(failureOf(tool, errors)),
+    );
   });
 }

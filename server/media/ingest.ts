@@ -5,7 +5,7 @@ import type { ServerContext } from '@/server/context';
 import type { Audio } from '@/types/common';
 import { RefusalError } from '@/types/refusal';
 import { encodeArgs, type EncodePlan } from './encode';
-import { runTool } from './ffmpeg';
+import { refuseIfDiskFilled, runTool } from './ffmpeg';
 import { ladderFor } from './ladder';
 import { masterPlaylist, measureRendition, subtitlePlaylist } from './playlists';
 import {
@@ -120,6 +120,7 @@ export async function prepareMedia(context: ServerContext, given: MediaSource): 
       if (microseconds && statedSec) onProgress?.(Math.min(1, Number(microseconds) / 1e6 / statedSec));
     };
     await runTool('ffmpeg', encodeArgs(plan), { cwd, signal, onOutput });
+    await refuseIfDiskFilled(cwd);
     const pictures = await Promise.all(plan.rungs.map((rung) => measureRendition(cwd, videoStem(rung))));
     const shortestSec = Math.min(...pictures.map((picture) => picture.durationSec));
     checkLength(shortestSec, statedSec);
