@@ -25,7 +25,7 @@ const reelSourceSchema = z.object({
 });
 export type ReelSource = z.infer<typeof reelSourceSchema>;
 
-/** A live reel as a chat shows it. The page /reel/[id] plays it. */
+/** A live reel as a chat shows it. */
 export const clipCardSchema = reelSourceSchema.extend({ videoUrl: z.string(), posterUrl: z.string() });
 export type ClipCard = z.infer<typeof clipCardSchema>;
 
