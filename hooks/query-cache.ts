@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
 import {
   removeOldestQuery,
   type PersistQueryClientProviderProps,
@@ -54,4 +54,9 @@ export function createQueryCache(
       },
     },
   };
+}
+
+/** For a server event. A first read still under way may predate it, and invalidating alone would keep that answer. */
+export function refreshQueries(queryClient: QueryClient, queryKey: QueryKey): void {
+  void queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }));
 }

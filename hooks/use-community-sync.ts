@@ -1,14 +1,13 @@
 import { useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { presenceChanged, relationChanged } from '@/types/relations';
+import { refreshQueries } from './query-cache';
 import { COMMUNITY_KEY, ONLINE_FRIENDS_KEY } from './use-friends';
 import { useServerEvent } from './use-server-event';
 
 /** Keeps friends, presence, statuses and clans current while an account is signed in. */
 export function useCommunitySync(): void {
   const queryClient = useQueryClient();
-  // A first fetch under way may have been answered before the change, and invalidating alone would not restart it.
-  const refresh = (queryKey: QueryKey): void =>
-    void queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }));
+  const refresh = (queryKey: QueryKey): void => refreshQueries(queryClient, queryKey);
 
   useServerEvent(relationChanged, () => refresh(COMMUNITY_KEY));
   useServerEvent(presenceChanged, ({ userId, isOnline }) => {

@@ -6,6 +6,7 @@ import { fetchProgress } from '@/services/progress-api';
 import { usePlayerState } from '@/store/player-store';
 import { libraryChanged } from '@/types/library';
 import { progressChanged, titleProgressChanged } from '@/types/progress';
+import { refreshQueries } from './query-cache';
 import { LIBRARY_KEY, useLibrary } from './use-library';
 import { titleProgressKey, useLedger, VIEWINGS_KEY } from './use-progress';
 import { useOnConnect, useServerEvent } from './use-server-event';
@@ -17,10 +18,7 @@ export function useProgressSync(): void {
   // Read here, so that Library is there offline even if its tab was never opened.
   useLibrary();
 
-  function refresh(queryKey: QueryKey): void {
-    // A first read still under way may predate the event, and invalidating alone would keep its answer.
-    void queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }));
-  }
+  const refresh = (queryKey: QueryKey): void => refreshQueries(queryClient, queryKey);
   useServerEvent(progressChanged, (row) => {
     ledger.accept([row]);
     refresh(VIEWINGS_KEY);

@@ -1,6 +1,7 @@
 import { accountsFeature } from './accounts/feature';
 import { backupFeature } from './backup/feature';
 import { catalogueFeature } from './catalogue/feature';
+import { chatsFeature } from './chats/feature';
 import { downloadsFeature } from './downloads/feature';
 import { demoFeature } from './demo/feature';
 import type { Feature } from './feature';
@@ -30,4 +31,5 @@ export const FEATURES: Feature[] = [
   relationsFeature,
   safetyFeature,
   reelsFeature,
+  chatsFeature,
 ];

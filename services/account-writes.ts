@@ -8,6 +8,8 @@ import { serverClock, sessionState } from './session';
 export interface AccountWrites {
   outbox: Outbox;
   ledger: ProgressLedger;
+  /** The account's storage, which takes no more writes once the sign-in has ended. */
+  storage: KeyValueStorage;
 }
 
 let current: (AccountWrites & { userId: string }) | undefined;
@@ -42,7 +44,7 @@ export function accountWrites(userId: string): AccountWrites {
     now: serverClock.now,
     onStorageError: reportError,
   });
-  if (isSignedIn()) current = { userId, outbox, ledger };
+  if (isSignedIn()) current = { userId, outbox, ledger, storage };
   else outbox.close();
-  return { outbox, ledger };
+  return { outbox, ledger, storage };
 }

@@ -1,6 +1,7 @@
 import { accountEndpoints } from '@/types/accounts';
 import { clearAccountStorage } from './account-storage';
 import { callApi } from './api';
+import { eraseRecordings } from './chats/account-messages';
 import { reportError } from './crash-reports';
 import { eraseDownloads } from './downloads/account-downloads';
 import { clearNotifications } from './reminders';
@@ -13,6 +14,7 @@ const TELL_SERVER_WITHIN_MS = 3000;
 const DEVICE_CLEAN_UPS: ((userId: string) => Promise<void>)[] = [
   eraseDownloads,
   clearNotifications,
+  eraseRecordings,
 ];
 
 /** Safe to repeat: a device that deletes its account hears of it by the answer and by the socket. */

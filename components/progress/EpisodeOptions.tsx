@@ -6,10 +6,11 @@ import type { EpisodeSummary } from '@/types/titles';
 
 interface EpisodeOptionsProps {
   episode: EpisodeSummary;
+  onShare(): void;
   onClose(): void;
 }
 
-export default function EpisodeOptions({ episode, onClose }: EpisodeOptionsProps): ReactNode {
+export default function EpisodeOptions({ episode, onShare, onClose }: EpisodeOptionsProps): ReactNode {
   const mark = useMarkEpisode(episode.id);
   return (
     <OptionSheet
@@ -17,6 +18,7 @@ export default function EpisodeOptions({ episode, onClose }: EpisodeOptionsProps
       onClose={onClose}
       options={[
         { icon: 'restart', label: 'Start over', onPress: () => openPlayer(episode.id, { startSec: 0 }) },
+        { icon: 'share-variant-outline', label: 'Share to a chat', onPress: onShare },
         { icon: 'check', label: 'Mark watched', onPress: () => mark({ watched: true }) },
         {
           icon: 'check-all',

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import ShareSheet from '@/components/chats/ShareSheet';
 import DownloadButton from '@/components/downloads/DownloadButton';
 import Icon from '@/components/ui/Icon';
 import IconButton from '@/components/ui/IconButton';
@@ -19,6 +20,7 @@ interface EpisodeRowProps {
 export default function EpisodeRow({ title, episode }: EpisodeRowProps): ReactNode {
   const { positionSec = 0, completed = false } = useEpisodeProgress(episode.id) ?? {};
   const [hasOptions, setHasOptions] = useState(false);
+  const [isSharing, setSharing] = useState(false);
   const name = `Episode ${episode.number}`;
   const length = formatPosition(episode.durationSec);
   const isMidway = positionSec > 0 && positionSec < episode.durationSec;
@@ -52,7 +54,16 @@ export default function EpisodeRow({ title, episode }: EpisodeRowProps): ReactNo
           <ProgressBar fraction={positionSec / episode.durationSec} label={`${name} progress`} />
         )}
       </ImageRow>
-      {hasOptions && <EpisodeOptions episode={episode} onClose={() => setHasOptions(false)} />}
+      {hasOptions && (
+        <EpisodeOptions
+          episode={episode}
+          onShare={() => setSharing(true)}
+          onClose={() => setHasOptions(false)}
+        />
+      )}
+      {isSharing && (
+        <ShareSheet share={{ type: 'episode', refId: episode.id }} onClose={() => setSharing(false)} />
+      )}
     </>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import PlayerLayer from '@/components/player/PlayerLayer';
 import { useAccountSync } from '@/hooks/use-account-sync';
 import { useAlertDelivery } from '@/hooks/use-alert-delivery';
+import { useChatSync } from '@/hooks/use-chat-sync';
 import { useCommunitySync } from '@/hooks/use-community-sync';
 import { useDownloadRunner } from '@/hooks/use-downloads';
 import { useProgressSync } from '@/hooks/use-progress-sync';
@@ -10,6 +11,7 @@ import { useProgressSync } from '@/hooks/use-progress-sync';
 export default function SignedInLayer(): ReactNode {
   useAccountSync();
   useCommunitySync();
+  useChatSync();
   useDownloadRunner();
   useProgressSync();
   useAlertDelivery();

@@ -1,6 +1,7 @@
 import type { Migration } from 'kysely';
 import * as accounts from '@/server/accounts/tables';
 import * as catalogue from '@/server/catalogue/tables';
+import * as chats from '@/server/chats/tables';
 import * as jobs from '@/server/jobs/tables';
 import * as library from '@/server/library/tables';
 import * as media from '@/server/media/tables';
@@ -23,6 +24,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '007-relations': relations,
   '010-progress': progress,
   '020-schedule': schedule,
+  '030-chats': chats,
   '040-presence': presence,
   '070-reels': reels,
   '050-safety': safety,

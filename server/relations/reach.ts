@@ -1,4 +1,4 @@
-import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { sql, type Expression, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Db, Tables } from '@/server/db/schema';
 import { RefusalError } from '@/types/refusal';
 
@@ -63,4 +63,14 @@ export async function requireFriends(db: Db, userId: string, otherId: string): P
     .where(visibleTo(userId, userId < otherId ? 'friendships.userB' : 'friendships.userA'))
     .executeTakeFirst();
   if (!friendship) throw new RefusalError('forbidden', 'You can only do that with a friend.');
+}
+
+/** For a list's rows: the user in `userColumn` is the viewer's accepted friend. Use it beside `visibleTo`. */
+export function friendOf(viewerId: string, userColumn: string): RawBuilder<SqlBool> {
+  const other = sql.ref(userColumn);
+  return sql<SqlBool>`exists (
+    select 1 from "friendships" "tie" where "tie"."state" = 'accepted' and (
+      ("tie"."userA" = ${viewerId} and "tie"."userB" = ${other}) or ("tie"."userA" = ${other} and "tie"."userB" = ${viewerId})
+    )
+  )`;
 }

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon, { type IconName } from '@/components/ui/Icon';
 import { TAB_BAR_HEIGHT } from '@/constants/metrics';
 import { TYPE_SCALE } from '@/constants/typography';
+import { useUnreadTotal } from '@/hooks/use-chats';
 import { usePalette } from '@/hooks/use-palette';
 
 const TABS: { name: string; title: string; icon: IconName }[] = [
@@ -18,6 +19,12 @@ const TABS: { name: string; title: string; icon: IconName }[] = [
 export default function MainTabs(): ReactNode {
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
+  const unread = useUnreadTotal();
+  const chatsBadge = unread > 0 && {
+    tabBarBadge: unread > 99 ? '99+' : unread,
+    tabBarBadgeStyle: { backgroundColor: palette.filled, color: palette.onFilled },
+    tabBarAccessibilityLabel: `Chats, ${unread} unread`,
+  };
   return (
     <Tabs
       screenOptions={{
@@ -37,6 +44,7 @@ export default function MainTabs(): ReactNode {
             title,
             tabBarAccessibilityLabel: title,
             tabBarIcon: ({ color }) => <Icon name={icon} color={color} />,
+            ...(name === 'chats' && chatsBadge),
           }}
         />
       ))}

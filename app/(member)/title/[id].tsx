@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import ShareEpisodeButton from '@/components/chats/ShareEpisodeButton';
 import EpisodeRow from '@/components/progress/EpisodeRow';
 import TitleOverview from '@/components/title-detail/TitleOverview';
 import Page from '@/components/ui/Page';
@@ -18,7 +19,10 @@ export default function TitlePage(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const detail = useTitleDetail(id);
   return (
-    <Page title={detail.data?.name ?? 'Title'}>
+    <Page
+      title={detail.data?.name ?? 'Title'}
+      actions={detail.data && <ShareEpisodeButton title={detail.data} />}
+    >
       <QueryView query={detail}>
         {(title) => (
           <QueryList

@@ -27,3 +27,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: sized(100, 100),
   };
 });
+// Both reach for their native module at import.
+jest.mock('expo-audio', () => require('./native-audio').expoAudio);
+jest.mock('../../../node_modules/react-native-track-player/lib/module/NativeTrackPlayer', () => ({
+  __esModule: true,
+  default: require('./native-audio').nativeTrackPlayer,
+}));

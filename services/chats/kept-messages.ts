@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import type { KeyValueStorage } from '@/services/account-storage';
+import { readStored } from '@/services/stored-json';
+import { messageSchema, type Message } from '@/types/chats';
+
+const PREFIX = 'chat-messages:';
+const KEPT_PER_CHAT = 100;
+
+/** Each chat's newest messages, for opening it offline. Apart from the query cache, which is small. */
+export interface KeptMessages {
+  read(chatId: string): Promise<Message[] | undefined>;
+  /** A change that returns undefined leaves the copy as it is. */
+  change(chatId: string, change: (kept: Message[]) => Message[] | undefined): Promise<void>;
+  changeEvery(change: (kept: Message[]) => Message[] | undefined): Promise<void>;
+  forget(chatId: string): Promise<void>;
+}
+
+export function createKeptMessages(
+  storage: KeyValueStorage,
+  onError: (error: unknown) => void,
+): KeptMessages {
+  // One at a time, so that two changes never start from the same copy.
+  let lastTask: Promise<void> = Promise.resolve();
+  const inTurn = (task: () => Promise<void>): Promise<void> =>
+    (lastTask = lastTask.then(task).catch(onError));
+
+  const load = async (name: string): Promise<Message[] | undefined> =>
+    readStored(await storage.getItem(name), z.array(messageSchema));
+
+  async function rewrite(name: string, change: (kept: Message[]) => Message[] | undefined): Promise<void> {
+    const changed = change((await load(name)) ?? []);
+    if (changed) await storage.setItem(name, JSON.stringify(changed.slice(0, KEPT_PER_CHAT)));
+  }
+
+  return {
+    read: (chatId) => lastTask.then(() => load(PREFIX + chatId)),
+    change: (chatId, change) => inTurn(() => rewrite(PREFIX + chatId, change)),
+    changeEvery: (change) =>
+      inTurn(async () => {
+        for (const name of await storage.names(PREFIX)) await rewrite(name, change);
+      }),
+    forget: (chatId) => inTurn(() => storage.removeItem(PREFIX + chatId)),
+  };
+}
