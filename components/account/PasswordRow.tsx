@@ -38,6 +38,7 @@ export default function PasswordRow(): ReactNode {
             {...secret}
             name="password"
             label="New password"
+            hint="At least 8 characters. Saving signs out your other devices."
             autoComplete="new-password"
             onSubmitEditing={submit}
           />

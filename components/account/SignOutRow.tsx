@@ -12,7 +12,7 @@ export default function SignOutRow(): ReactNode {
       {isAsking && (
         <ConfirmDialog
           title="Sign out of this device?"
-          detail="This removes your downloads, the offline copy of your library, your reminders and any progress not yet sent from this device. Everything that reached the server stays in your account."
+          detail="This removes your downloads, the offline copies of your library and chats, your reminders, and any progress or messages not yet sent from this device. Everything that reached the server stays in your account."
           confirmLabel="Sign out"
           destructive
           busy={signOut.isPending}
