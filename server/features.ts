@@ -2,6 +2,7 @@ import { accountsFeature } from './accounts/feature';
 import { backupFeature } from './backup/feature';
 import { catalogueFeature } from './catalogue/feature';
 import { chatsFeature } from './chats/feature';
+import { clansFeature } from './clans/feature';
 import { downloadsFeature } from './downloads/feature';
 import { demoFeature } from './demo/feature';
 import type { Feature } from './feature';
@@ -13,6 +14,7 @@ import { safetyFeature } from './safety/feature';
 import { relationsFeature } from './relations/feature';
 import { reelsFeature } from './reels/feature';
 import { scheduleFeature } from './schedule/feature';
+import { statusesFeature } from './statuses/feature';
 import { storageFeature } from './storage/feature';
 
 // prettier-ignore
@@ -29,6 +31,8 @@ export const FEATURES: Feature[] = [
   libraryFeature,
   scheduleFeature,
   relationsFeature,
+  statusesFeature,
+  clansFeature,
   safetyFeature,
   reelsFeature,
   chatsFeature,

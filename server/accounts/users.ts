@@ -25,6 +25,8 @@ export function findUserByEmail(db: Db, email: string): Promise<UserRow | undefi
   return db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
 }
 
+export const MEMBER_COLUMNS = ['users.id', 'users.username', 'users.avatarKey'] as const;
+
 export function toMember(
   context: ServerContext,
   user: Pick<UserRow, 'id' | 'username' | 'avatarKey'>,

@@ -2,6 +2,7 @@ import type { Migration } from 'kysely';
 import * as accounts from '@/server/accounts/tables';
 import * as catalogue from '@/server/catalogue/tables';
 import * as chats from '@/server/chats/tables';
+import * as clans from '@/server/clans/tables';
 import * as jobs from '@/server/jobs/tables';
 import * as library from '@/server/library/tables';
 import * as media from '@/server/media/tables';
@@ -11,6 +12,7 @@ import * as presence from '@/server/relations/presence-tables';
 import * as relations from '@/server/relations/tables';
 import * as safety from '@/server/safety/tables';
 import * as schedule from '@/server/schedule/tables';
+import * as statuses from '@/server/statuses/tables';
 import * as serverFacts from './server-facts';
 
 /** Applied in the order of their names. A released migration never changes: add another. */
@@ -26,6 +28,8 @@ export const MIGRATIONS: Record<string, Migration> = {
   '020-schedule': schedule,
   '030-chats': chats,
   '040-presence': presence,
+  '041-statuses': statuses,
+  '042-clans': clans,
   '070-reels': reels,
   '050-safety': safety,
 };

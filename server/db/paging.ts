@@ -6,6 +6,10 @@ import { RefusalError } from '@/types/refusal';
 /** Where a page ended: its last row's sort value, then its id to break ties. */
 export type Cursor = [sortValue: number, id: string];
 
+export function byTime({ createdAt, id }: { createdAt: number; id: string }): Cursor {
+  return [createdAt, id];
+}
+
 const cursorSchema = z.tuple([z.coerce.number().int(), z.string().regex(/^[\w-]*$/)]);
 
 export function readCursor(cursor: string | undefined): Cursor | undefined {

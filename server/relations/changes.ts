@@ -115,14 +115,3 @@ export async function unblock(context: ServerContext, blockerId: string, blocked
     .executeTakeFirst();
   if (numDeletedRows > 0) announce(context, blockerId, blockedId);
 }
-
-/** Takes a deleted account off the open screens of its friends, and of those who had a request with it. */
-export async function announceDeparture(context: ServerContext, userId: string): Promise<void> {
-  const pairs = await context.db
-    .selectFrom('friendships')
-    .select(['userA', 'userB'])
-    .where((eb) => eb.or({ userA: userId, userB: userId }))
-    .execute();
-  const others = pairs.map(({ userA, userB }) => (userA === userId ? userB : userA));
-  context.realtime.toUsers(others, relationChanged, { userId });
-}

@@ -1,6 +1,6 @@
 import type { Feature } from '@/server/feature';
 import { blockEndpoints, friendEndpoints } from '@/types/relations';
-import { addFriend, announceDeparture, block, removeFriend, unblock } from './changes';
+import { addFriend, block, removeFriend, unblock } from './changes';
 import { listBlocked, listFriends, listRequests, searchPeople } from './lists';
 import { forgetDeadServers, onlineFriendsOf } from './presence';
 import { trackPresence } from './presence-tracker';
@@ -8,7 +8,6 @@ import { trackPresence } from './presence-tracker';
 export const relationsFeature: Feature = {
   sockets: trackPresence,
   jobs: [forgetDeadServers],
-  eraseUser: announceDeparture,
   routes(router, context) {
     router.handle(friendEndpoints.search, ({ caller, query }) =>
       searchPeople(context, caller.id, query.q, query.cursor),

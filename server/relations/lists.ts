@@ -1,6 +1,6 @@
-import { toMember } from '@/server/accounts/users';
+import { MEMBER_COLUMNS, toMember } from '@/server/accounts/users';
 import type { ServerContext } from '@/server/context';
-import { pastCursor, readCursor, toPage, type Cursor } from '@/server/db/paging';
+import { byTime, pastCursor, readCursor, toPage, type Cursor } from '@/server/db/paging';
 import { bytewise } from '@/server/db/portable';
 import type { Member } from '@/types/accounts';
 import type { Paged } from '@/types/common';
@@ -8,10 +8,8 @@ import type { Direction, Person, Relation } from '@/types/relations';
 import { friendPairsOf, visibleTo } from './reach';
 
 const PAGE_SIZE = 50;
-const MEMBER_COLUMNS = ['users.id', 'users.username', 'users.avatarKey'] as const;
 
 const byName = ({ username }: { username: string }): Cursor => [0, username.toLowerCase()];
-const byTime = ({ createdAt, id }: { createdAt: number; id: string }): Cursor => [createdAt, id];
 const lastNameOf = (cursor: string | undefined): string => readCursor(cursor)?.[1] ?? '';
 
 async function relationsWith(
