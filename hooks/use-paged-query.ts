@@ -2,6 +2,7 @@ import {
   useInfiniteQuery,
   type InfiniteData,
   type QueryKey,
+  type StaleTime,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import type { Paged } from '@/types/common';
@@ -16,7 +17,12 @@ function allItems<Item>(data: InfiniteData<Paged<Item>>): Item[] {
 export function usePagedQuery<Item>(
   queryKey: QueryKey,
   fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<Paged<Item>>,
-  options?: { enabled?: boolean; staleTime?: number; gcTime?: number; meta?: Record<string, unknown> },
+  options?: {
+    enabled?: boolean;
+    staleTime?: number | (() => StaleTime);
+    gcTime?: number;
+    meta?: Record<string, unknown>;
+  },
 ): PagedQuery<Item> {
   return useInfiniteQuery({
     ...options,

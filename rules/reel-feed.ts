@@ -62,25 +62,31 @@ export function leaningsOf(taste: Taste, history: readonly WatchedReel[]): Leani
 const comesBefore = (score: number, id: string, other: FeedPlace): boolean =>
   score > other.score || (score === other.score && id < other.id);
 
-/** The `count` places that follow `after`, found in one pass without sorting the rest. */
-export function rankReels(
-  groups: Iterable<CandidateGroup>,
-  { asOf, leanings, seenIds }: FeedView,
-  { count, after, admits }: { count: number; after?: FeedPlace; admits?(reel: Candidate): boolean },
+export interface PageWanted {
+  count: number;
+  after?: FeedPlace;
+  admits?(reel: Candidate): boolean;
+}
+
+/** The best of the reels that were seen, or of those that were not, found without sorting the rest. */
+function rankPart(
+  groups: (CandidateGroup & { affinity: number })[],
+  { asOf, seenIds }: FeedView,
+  { count, after, admits }: PageWanted,
+  isSeen: boolean,
 ): FeedPlace[] {
   const best: FeedPlace[] = [];
+  const highestScore = after?.score ?? Infinity;
   let lowestScore = -Infinity;
-  for (const { genres, reels } of groups) {
-    const affinity = genreAffinity(leanings, genres);
-    if (affinity + NEWNESS_BONUS < lowestScore) continue;
+  for (const { affinity, reels } of groups) {
+    const baseScore = isSeen ? affinity - SEEN_PENALTY : affinity;
+    if (baseScore > highestScore || baseScore + NEWNESS_BONUS < lowestScore) continue;
     for (let at = reels.length - 1, reel = reels[at]; reel; reel = reels[--at]) {
-      const unseenScore =
-        affinity + NEWNESS_BONUS / (1 + Math.max(0, asOf - reel.liveAt) / NEWNESS_HALVES_AT_MS);
-      if (unseenScore < lowestScore) continue;
+      const score = baseScore + NEWNESS_BONUS / (1 + Math.max(0, asOf - reel.liveAt) / NEWNESS_HALVES_AT_MS);
+      if (score > highestScore || score < lowestScore) continue;
       const { id } = reel;
-      const score = seenIds.has(id) ? unseenScore - SEEN_PENALTY : unseenScore;
-      if (score < lowestScore || admits?.(reel) === false) continue;
       if (after && (id === after.id || comesBefore(score, id, after))) continue;
+      if (seenIds.has(id) !== isSeen || admits?.(reel) === false) continue;
       const index = best.findIndex((place) => comesBefore(score, id, place));
       best.splice(index === -1 ? best.length : index, 0, { score, id });
       if (best.length > count) best.pop();
@@ -88,4 +94,15 @@ export function rankReels(
     }
   }
   return best;
+}
+
+/** The `count` places that follow `after`. */
+export function rankReels(groups: CandidateGroup[], view: FeedView, wanted: PageWanted): FeedPlace[] {
+  // With the likeliest groups first, most of the others are passed over unopened.
+  const ordered = groups
+    .map(({ genres, reels }) => ({ genres, reels, affinity: genreAffinity(view.leanings, genres) }))
+    .sort((a, b) => b.affinity - a.affinity);
+  const unseen = rankPart(ordered, view, wanted, false);
+  const count = wanted.count - unseen.length;
+  return count === 0 ? unseen : [...unseen, ...rankPart(ordered, view, { ...wanted, count }, true)];
 }

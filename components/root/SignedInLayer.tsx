@@ -6,6 +6,7 @@ import { useChatSync } from '@/hooks/use-chat-sync';
 import { useCommunitySync } from '@/hooks/use-community-sync';
 import { useDownloadRunner } from '@/hooks/use-downloads';
 import { useProgressSync } from '@/hooks/use-progress-sync';
+import { useReelSync } from '@/hooks/use-reel-sync';
 
 /** What runs, and what floats above every page, for as long as an account is signed in. */
 export default function SignedInLayer(): ReactNode {
@@ -14,6 +15,7 @@ export default function SignedInLayer(): ReactNode {
   useChatSync();
   useDownloadRunner();
   useProgressSync();
+  useReelSync();
   useAlertDelivery();
   return <PlayerLayer />;
 }

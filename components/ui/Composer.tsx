@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { CONTROL_HEIGHT, RADIUS, SPACE } from '@/constants/metrics';
 import { TYPE_SCALE } from '@/constants/typography';
@@ -26,13 +26,24 @@ interface ComposerProps {
   sendLabel?: string;
   /** For a post that has something else to send, such as a picture. */
   canSendEmpty?: boolean;
+  /** Told whether the box holds text that closing it would lose. */
+  onDraftChange?(hasDraft: boolean): void;
   leading?: ReactNode;
   trailing?: ReactNode;
 }
 
 /** One text box with a send button. */
 export default function Composer(props: ComposerProps): ReactNode {
-  const { label, maxLength, onSend, sendLabel = 'Send', canSendEmpty, leading, trailing } = props;
+  const {
+    label,
+    maxLength,
+    onSend,
+    sendLabel = 'Send',
+    canSendEmpty,
+    onDraftChange,
+    leading,
+    trailing,
+  } = props;
   const palette = usePalette();
   const [text, setText] = useState('');
   const [failure, setFailure] = useState<string>();
@@ -41,6 +52,8 @@ export default function Composer(props: ComposerProps): ReactNode {
   const { length } = text.trim();
   const isTooLong = length > maxLength;
   const error = isTooLong ? `Use at most ${maxLength} characters. This has ${length}.` : failure;
+  const hasDraft = length > 0;
+  useEffect(() => onDraftChange?.(hasDraft), [onDraftChange, hasDraft]);
 
   async function send(): Promise<void> {
     if (isTooLong) return input.current?.focus();

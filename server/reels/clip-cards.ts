@@ -1,18 +1,22 @@
+import type { SelectQueryBuilder } from 'kysely';
 import type { ServerContext } from '@/server/context';
 import { inChunks } from '@/server/db/portable';
-import type { Db } from '@/server/db/schema';
+import type { Db, Tables } from '@/server/db/schema';
 import { visibleTo } from '@/server/relations/reach';
 import type { ClipCard, ReelSource } from '@/types/reels';
 import { filesOf } from './reel-files';
 
 /** Reels in any state, each with the episode and title that it was cut from. */
-export const selectReelSources = (db: Db) =>
-  db
+export function selectReelSources(
+  db: Db,
+): SelectQueryBuilder<Tables, 'reels' | 'episodes' | 'titles', ReelSource> {
+  return db
     .selectFrom('reels')
     .innerJoin('episodes', 'episodes.id', 'reels.episodeId')
     .innerJoin('titles', 'titles.id', 'reels.titleId')
     .select(['reels.id', 'reels.caption', 'reels.startSec', 'reels.endSec', 'reels.episodeId'])
     .select(['reels.titleId', 'episodes.number as episodeNumber', 'titles.name as titleName']);
+}
 
 export function toClipCard({ media }: ServerContext, source: ReelSource): ClipCard {
   const { video, poster } = filesOf(source);

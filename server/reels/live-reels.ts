@@ -1,8 +1,9 @@
+import type { SelectQueryBuilder } from 'kysely';
 import { toInstant } from '@/rules/time';
 import { toMember } from '@/server/accounts/users';
 import type { ServerContext } from '@/server/context';
 import { locked } from '@/server/db/portable';
-import type { Db } from '@/server/db/schema';
+import type { Db, Tables } from '@/server/db/schema';
 import { blockedEitherWay, visibleTo } from '@/server/relations/reach';
 import type { Reel } from '@/types/reels';
 import { notFound } from '@/types/refusal';
@@ -10,13 +11,18 @@ import { selectReelSources, toClipCard } from './clip-cards';
 import type { ReelRow } from './tables';
 
 /** The reel, if it is live and its author is not hidden from the viewer. */
-export const selectLiveReel = (db: Db, viewerId: string, id: string) =>
-  db
+export function selectLiveReel(
+  db: Db,
+  viewerId: string,
+  id: string,
+): SelectQueryBuilder<Tables, 'reels', ReelRow> {
+  return db
     .selectFrom('reels')
     .selectAll()
     .where('id', '=', id)
     .where('state', '=', 'live')
     .where(visibleTo(viewerId, 'reels.authorId'));
+}
 
 /** Holds the reel until commit, so that its counts change one at a time. */
 export async function lockLiveReel(trx: Db, viewerId: string, id: string): Promise<ReelRow> {

@@ -19,12 +19,16 @@ export function visibleTo(viewerId: string | Expression<string>, userColumn: str
 }
 
 /** Everyone whom a block hides from the viewer, as a query to run or to nest. */
-export const blockedEitherWay = (db: Db, viewerId: string) =>
-  db
+export function blockedEitherWay(
+  db: Db,
+  viewerId: string,
+): SelectQueryBuilder<Tables, 'blocks', { id: string }> {
+  return db
     .selectFrom('blocks')
     .select('blockedId as id')
     .where('blockerId', '=', viewerId)
     .unionAll(db.selectFrom('blocks').select('blockerId as id').where('blockedId', '=', viewerId));
+}
 
 export async function canSee(db: Db, viewerId: string, otherId: string): Promise<boolean> {
   const query = db

@@ -3,7 +3,8 @@ import { existsSync, readdirSync, writeFileSync } from 'node:fs';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { publishEpisodes } from '@/server/media/publish';
 import { MAX_PROCESSING_REELS } from '@/server/reels/cutting';
-import { addCuttableEpisode, addReelRows, postReel, stateOf, wholeFeed } from '@/tests/support/reels';
+import { addCuttableEpisode } from '@/tests/support/cuttable-episode';
+import { addReelRows, postReel, stateOf, wholeFeed } from '@/tests/support/reels';
 import { useServer } from '@/tests/support/server';
 import { makeClip, makeVideo, tracksAt } from '@/tests/support/video';
 

@@ -1,26 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
-import type { ServerContext } from '@/server/context';
 import type { Db } from '@/server/db/schema';
-import { prepareMedia } from '@/server/media/ingest';
-import { publishEpisodes } from '@/server/media/publish';
 import type { TestUser } from './client';
 import { addEpisode, addTitle } from './rows';
 
 type Episode = { id: string; titleId: string };
-
-/** A new title whose episode 1 is this video. */
-export async function addCuttableEpisode(context: ServerContext, file: string, titleFields = {}) {
-  const title = await addTitle(context.db, titleFields);
-  const media = await prepareMedia(context, { file, audio: 'sub', preset: 'veryfast' });
-  await publishEpisodes(context, title.id, [{ number: 1, media }]);
-  const episode = await context.db
-    .selectFrom('episodes')
-    .selectAll()
-    .where('titleId', '=', title.id)
-    .executeTakeFirstOrThrow();
-  return { ...episode, title, media };
-}
 
 export async function addEpisodeOfGenres(db: Db, ...genres: string[]): Promise<Episode> {
   return addEpisode(db, (await addTitle(db, { genres })).id);

@@ -1,9 +1,17 @@
+import { readdirSync } from 'node:fs';
 import { expect, it } from 'vitest';
 import { cuesAt, parseCues } from '@/rules/cues';
 import { useServer } from '../support/server';
 import { tracksAt } from '../support/video';
 
 const server = useServer({ DEMO: '1' });
+
+it('starts with a few reels of its own in the feed', async () => {
+  const { items } = await (await server.signUp()).get('/reels');
+  expect(items.map((reel: any) => reel.authorId)).toEqual([null, null, null, null]);
+  const [picture] = await tracksAt(server.url + items[0].videoUrl);
+  expect(picture).toMatchObject({ height: 720, duration: '12.000000' });
+});
 
 it('plays a 24-minute demo episode in every quality and both languages, with subtitles', async () => {
   const user = await server.signUp();
@@ -24,4 +32,10 @@ it('plays a 24-minute demo episode in every quality and both languages, with sub
   expect(subtitleTracks.map((track: any) => track.lang)).toEqual(['en', 'es']);
   const cues = parseCues(await (await fetch(new URL(subtitleTracks[0].url, server.url))).text());
   expect(cuesAt(cues, 1382).map((cue) => cue.top)).toEqual([true, false]);
+});
+
+it('leaves no reel and no reel file after remove-demo', async () => {
+  expect((await server.admin('remove-demo')).exitCode).toBe(0);
+  expect((await (await server.signUp()).get('/reels')).items).toEqual([]);
+  expect(readdirSync(server.context.media.pathOf('reels'))).toEqual([]);
 });
