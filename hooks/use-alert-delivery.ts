@@ -12,8 +12,10 @@ import { alertArrived } from '@/types/alerts';
 import { libraryChanged } from '@/types/library';
 import { scheduleChanged } from '@/types/schedule';
 import { showNotice } from './notices';
+import { refreshQueries } from './query-cache';
 import { useAccount, useUserId } from './use-account';
 import { ALERTS_KEY, useNotificationPermission } from './use-alerts';
+import { useLibraryQueue } from './use-library';
 import { SCHEDULE_KEY } from './use-schedule';
 import { useOnConnect, useServerEvent } from './use-server-event';
 
@@ -38,7 +40,7 @@ export function useAlertDelivery(): void {
   const collect = useCallback(() => void deliverWaitingAlerts(userId).catch(reportLasting), [userId]);
   const replan = useCallback(() => void redoReminders(userId).catch(reportLasting), [userId]);
   function refreshSchedule(): void {
-    void queryClient.invalidateQueries({ queryKey: SCHEDULE_KEY });
+    refreshQueries(queryClient, SCHEDULE_KEY);
     replan();
   }
 
@@ -47,12 +49,14 @@ export function useAlertDelivery(): void {
     replan();
   });
   useServerEvent(alertArrived, () => {
-    void queryClient.invalidateQueries({ queryKey: ALERTS_KEY });
+    refreshQueries(queryClient, ALERTS_KEY);
     collect();
   });
   useServerEvent(scheduleChanged, refreshSchedule);
   useServerEvent(libraryChanged, refreshSchedule);
   useEffect(() => replan(), [replan, alertsAreOn, audio, permission]);
+  const libraryQueue = useLibraryQueue();
+  useEffect(() => libraryQueue.state.subscribe(replan), [libraryQueue, replan]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => state === 'active' && collect());

@@ -14,17 +14,26 @@ export function useAlerts(): PagedQuery<EpisodeAlert> {
 }
 
 /** Read again whenever the app comes back, since it is changed in the system's settings. */
+const permissionQuery = {
+  queryKey: ['notification-permission'],
+  queryFn: () => notifier.permission(),
+  networkMode: 'always',
+  staleTime: 0,
+} as const;
+
 export function useNotificationPermission(): { permission: NotificationPermission | undefined; ask(): void } {
-  const { data, refetch } = useQuery({
-    queryKey: ['notification-permission'],
-    queryFn: () => notifier.permission(),
-    networkMode: 'always',
-    staleTime: 0,
-  });
+  const { data, refetch } = useQuery(permissionQuery);
   return { permission: data, ask: () => void notifier.askPermission().then(() => refetch(), showError) };
 }
 
 export function useTestAlert(): () => void {
-  const { mutate } = useMutation({ mutationFn: pushGateway.sendTest });
+  const { refetch } = useQuery(permissionQuery);
+  const { mutate } = useMutation({
+    async mutationFn() {
+      if ((await notifier.permission()) === 'undetermined') await notifier.askPermission();
+      await refetch();
+      await pushGateway.sendTest();
+    },
+  });
   return () => mutate();
 }

@@ -7,7 +7,7 @@ import { usePlayerState } from '@/store/player-store';
 import { libraryChanged } from '@/types/library';
 import { progressChanged, titleProgressChanged } from '@/types/progress';
 import { refreshQueries } from './query-cache';
-import { LIBRARY_KEY, useLibrary } from './use-library';
+import { LIBRARY_KEY, useLibrary, useLibraryAnswers } from './use-library';
 import { titleProgressKey, useLedger, VIEWINGS_KEY } from './use-progress';
 import { useOnConnect, useServerEvent } from './use-server-event';
 
@@ -17,6 +17,7 @@ export function useProgressSync(): void {
   const queryClient = useQueryClient();
   // Read here, so that Library is there offline even if its tab was never opened.
   useLibrary();
+  useLibraryAnswers();
 
   const refresh = (queryKey: QueryKey): void => refreshQueries(queryClient, queryKey);
   useServerEvent(progressChanged, (row) => {

@@ -1,16 +1,11 @@
-import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { setStringAsync } from 'expo-clipboard';
 import { mondayOf } from '@/rules/schedule';
-import {
-  fetchCalendarUrl,
-  fetchUpcoming,
-  fetchWeek,
-  revokeCalendarUrl,
-  toggleBell,
-} from '@/services/schedule-api';
+import { fetchCalendarUrl, fetchUpcoming, fetchWeek, revokeCalendarUrl } from '@/services/schedule-api';
 import type { ScheduleItem, ScheduleWeek, WeekQuery } from '@/types/schedule';
 import { showNotice } from './notices';
 import { useNotificationPermission } from './use-alerts';
+import { useLibraryPlace } from './use-library';
 
 export const SCHEDULE_KEY = ['schedule'];
 
@@ -27,21 +22,15 @@ export function useUpcoming(titleId: string): UseQueryResult<ScheduleItem[]> {
 }
 
 export function useBell(item: ScheduleItem): { isOn: boolean; isBlocked: boolean; toggle(): void } {
-  const queryClient = useQueryClient();
   const { permission, ask } = useNotificationPermission();
-  const change = useMutation({
-    mutationFn: toggleBell,
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: SCHEDULE_KEY }),
-  });
-  const pending =
-    change.isPending && change.variables.titleId === item.titleId ? change.variables : undefined;
+  const { status = item.libraryStatus, notify = item.notify, change } = useLibraryPlace(item.titleId);
   return {
-    isOn: pending ? !pending.notify : item.notify,
+    isOn: notify,
     isBlocked: permission === 'denied',
     toggle() {
-      if (pending) return;
-      if (!item.notify && permission !== 'granted') ask();
-      change.mutate(item);
+      if (!notify && permission !== 'granted') ask();
+      // Ringing the bell of a title outside the library adds it to Plan to watch.
+      change({ status: status ? undefined : 'planned', notify: !notify });
     },
   };
 }

@@ -1,4 +1,5 @@
 import { TZDate } from '@date-fns/tz';
+import type { ScheduleItem } from '@/types/schedule';
 import { DAY_MS, HOUR_MS, localDate, shiftDate } from './time';
 
 /** A release that moves later by more than this is delayed; any other move is a correction. */
@@ -91,4 +92,20 @@ export function projectSlot(
     guesses.push({ airsAt: slotInWeek(slot, monday), episode });
   }
   return guesses;
+}
+
+const MAX_SUGGESTIONS = 8;
+
+/** One row for each of a few titles outside the library: premieres first, then what is still to come. */
+export function suggestReleases(items: ScheduleItem[], now: number): ScheduleItem[] {
+  const appeal = ({ milestone, airsAt }: ScheduleItem): number =>
+    (milestone === 'premiere' || milestone === 'season' ? 2 : 0) + (Date.parse(airsAt) > now ? 1 : 0);
+  const byTitle = new Map<string, ScheduleItem>();
+  const candidates = items.filter(
+    ({ libraryStatus, state }) => !libraryStatus && state !== 'delayed' && state !== 'cancelled',
+  );
+  for (const item of candidates.sort((one, other) => appeal(other) - appeal(one))) {
+    if (byTitle.size < MAX_SUGGESTIONS && !byTitle.has(item.titleId)) byTitle.set(item.titleId, item);
+  }
+  return [...byTitle.values()].sort((one, other) => Date.parse(one.airsAt) - Date.parse(other.airsAt));
 }

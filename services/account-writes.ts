@@ -1,5 +1,7 @@
 import { accountStorage, type KeyValueStorage } from './account-storage';
 import { reportError } from './crash-reports';
+import { saveLibraryChange } from './library-api';
+import { createLibraryQueue, type LibraryQueue } from './library-queue';
 import { createOutbox, type Outbox } from './outbox';
 import * as api from './progress-api';
 import { createProgressLedger, type ProgressLedger } from './progress-ledger';
@@ -8,6 +10,7 @@ import { serverClock, sessionState } from './session';
 export interface AccountWrites {
   outbox: Outbox;
   ledger: ProgressLedger;
+  library: LibraryQueue;
   /** The account's storage, which takes no more writes once the sign-in has ended. */
   storage: KeyValueStorage;
 }
@@ -26,7 +29,7 @@ function schedule(task: () => void, delayMs: number): () => void {
   return () => clearTimeout(timer);
 }
 
-/** The signed-in account's one outbox, and the ledger that writes to it. */
+/** The signed-in account's one outbox, and what writes to it. */
 export function accountWrites(userId: string): AccountWrites {
   if (current?.userId === userId) return current;
   const isSignedIn = (): boolean => sessionState.getState().account?.id === userId;
@@ -44,7 +47,8 @@ export function accountWrites(userId: string): AccountWrites {
     now: serverClock.now,
     onStorageError: reportError,
   });
-  if (isSignedIn()) current = { userId, outbox, ledger, storage };
+  const library = createLibraryQueue({ outbox, save: saveLibraryChange, now: serverClock.now });
+  if (isSignedIn()) current = { userId, outbox, ledger, library, storage };
   else outbox.close();
-  return { outbox, ledger, storage };
+  return { outbox, ledger, library, storage };
 }

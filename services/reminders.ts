@@ -1,21 +1,27 @@
 import { z } from 'zod';
+import { placeAfter } from '@/rules/library';
 import { nameRelease } from '@/rules/release-wording';
 import { MINUTE_MS } from '@/rules/time';
 import type { EpisodeAlert } from '@/types/alerts';
+import { scheduleItemSchema, type ScheduleItem } from '@/types/schedule';
 import { accountStorage } from './account-storage';
+import { accountWrites } from './account-writes';
+import { UnreachableError } from './api-client';
 import { notifier } from './device/notifier';
 import { fetchUpcoming } from './schedule-api';
 import { sessionState } from './session';
+import { readStored } from './stored-json';
 
 const QUIET_AFTER_REMINDER_MS = 10 * MINUTE_MS;
 const STORAGE_NAME = 'reminders';
+const UPCOMING_NAME = 'upcoming-releases';
 
 const plannedSchema = z.array(z.object({ titleId: z.string(), audio: z.string(), at: z.number() }));
 type Planned = z.infer<typeof plannedSchema>;
 
 async function recentlyFired(userId: string): Promise<Planned> {
   const stored = await accountStorage(userId).getItem(STORAGE_NAME);
-  const planned = plannedSchema.safeParse(JSON.parse(stored ?? '[]')).data ?? [];
+  const planned = readStored(stored, plannedSchema) ?? [];
   return planned.filter(({ at }) => at <= Date.now() && Date.now() - at < QUIET_AFTER_REMINDER_MS);
 }
 
@@ -23,10 +29,28 @@ export async function wasJustReminded(userId: string, { titleId, audio }: Episod
   return (await recentlyFired(userId)).some((fired) => fired.titleId === titleId && fired.audio === audio);
 }
 
+/** Offline, the last answer stands in, so that a bell turned off there still withdraws its reminders. */
+async function readUpcoming(userId: string): Promise<ScheduleItem[]> {
+  try {
+    return await fetchUpcoming();
+  } catch (error) {
+    const kept = readStored(await accountStorage(userId).getItem(UPCOMING_NAME), z.array(scheduleItemSchema));
+    if (error instanceof UnreachableError && kept) return kept;
+    throw error;
+  }
+}
+
 async function replan(userId: string): Promise<void> {
-  const upcoming = (await notifier.permission()) === 'granted' ? await fetchUpcoming() : [];
+  const upcoming = (await notifier.permission()) === 'granted' ? await readUpcoming(userId) : [];
   if (sessionState.getState().account?.id !== userId) return;
+  const { outbox, library } = accountWrites(userId);
+  await outbox.ready;
+  function stillRings({ titleId, libraryStatus }: ScheduleItem): boolean {
+    const changes = library.state.getState().waiting.filter((change) => change.titleId === titleId);
+    return placeAfter({ status: libraryStatus ?? 'planned', notify: true }, changes)?.notify ?? false;
+  }
   const coming = upcoming
+    .filter(stillRings)
     .map((item) => ({ ...item, at: Date.parse(item.airsAt) }))
     .filter(({ at }) => at > Date.now());
   await notifier.replaceReminders(
@@ -41,6 +65,7 @@ async function replan(userId: string): Promise<void> {
   );
   const planned = plannedSchema.parse([...(await recentlyFired(userId)), ...coming]);
   await accountStorage(userId).setItem(STORAGE_NAME, JSON.stringify(planned));
+  await accountStorage(userId).setItem(UPCOMING_NAME, JSON.stringify(upcoming));
 }
 
 let lastChange: Promise<unknown> = Promise.resolve();

@@ -1,6 +1,6 @@
 import { alertEndpoints, type EpisodeAlert } from '@/types/alerts';
+import { catalogueEndpoints, type TitleDetail, type TitleFields } from '@/types/catalogue';
 import type { Paged } from '@/types/common';
-import { libraryEndpoints } from '@/types/library';
 import { scheduleEndpoints } from '@/types/schedule';
 import type { ReleaseEdit, ScheduleItem, ScheduleWeek, WeekQuery } from '@/types/schedule';
 import { callApi } from './api';
@@ -14,14 +14,12 @@ export async function fetchUpcoming(titleId?: string): Promise<ScheduleItem[]> {
   return (await callApi(scheduleEndpoints.upcoming, { query: { titleId } })).items;
 }
 
-/** Ringing the bell of a title outside the library adds it to Plan to watch. */
-export async function toggleBell({ titleId, libraryStatus, notify }: ScheduleItem): Promise<void> {
-  const body = { status: libraryStatus ?? 'planned', notify: !notify };
-  await callApi(libraryEndpoints.put, { params: { titleId }, body });
-}
-
 export function saveReleaseEdit(id: string, body: ReleaseEdit): Promise<void> {
   return callApi(scheduleEndpoints.editRelease, { params: { id }, body });
+}
+
+export function saveTitleEdit(id: string, body: TitleFields): Promise<TitleDetail> {
+  return callApi(catalogueEndpoints.edit, { params: { id }, body });
 }
 
 export async function fetchCalendarUrl(): Promise<string> {

@@ -19,6 +19,21 @@ export type LibraryEntry = z.infer<typeof libraryEntrySchema>;
 export const libraryChoiceSchema = z.object({ status: libraryStatusSchema, notify: z.boolean().optional() });
 export type LibraryChoice = z.infer<typeof libraryChoiceSchema>;
 
+/** A choice with the time that it was made. A null status removes the title; what is left out stays. */
+export const libraryChangeSchema = z.object({
+  status: libraryStatusSchema.nullable().optional(),
+  notify: z.boolean().optional(),
+  updatedAt: instantSchema,
+});
+export type LibraryChange = z.infer<typeof libraryChangeSchema>;
+
+/** A change as the outbox keeps it, with what Library needs to show a title that is new to it. */
+export const waitingChangeSchema = libraryChangeSchema.extend({
+  titleId: idSchema,
+  title: titleSummarySchema.optional(),
+});
+export type WaitingChange = z.infer<typeof waitingChangeSchema>;
+
 const titleParams = z.object({ titleId: idSchema });
 
 export const libraryEndpoints = {
@@ -35,6 +50,14 @@ export const libraryEndpoints = {
     params: titleParams,
     body: libraryChoiceSchema,
     response: libraryEntrySchema,
+  }),
+  merge: endpoint({
+    method: 'PATCH',
+    path: '/library/:titleId',
+    summary: 'Merge a change that may have been made offline; the newest choice wins',
+    params: titleParams,
+    body: libraryChangeSchema,
+    response: z.object({ entry: libraryEntrySchema.nullable() }),
   }),
   remove: endpoint({
     method: 'DELETE',

@@ -14,7 +14,10 @@ export const releaseStateSchema = z.enum([
 ]);
 export type ReleaseState = z.infer<typeof releaseStateSchema>;
 
-export const episodeNumberSchema = z.number().min(0).max(100_000);
+export const episodeNumberSchema = z
+  .number('Use a number such as 7 or 12.5, with no thousands separator.')
+  .min(0)
+  .max(100_000);
 export const releaseNoteSchema = textSchema(300);
 
 /** Episodes of one title that share an instant, an audio and a state. */

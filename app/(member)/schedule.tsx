@@ -1,7 +1,8 @@
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import AiringSuggestions from '@/components/schedule/AiringSuggestions';
 import CalendarButton from '@/components/schedule/CalendarButton';
+import { isEditable, openReleaseEditor } from '@/components/schedule/open-release-editor';
 import PermissionHint from '@/components/schedule/PermissionHint';
 import { keyOf } from '@/components/schedule/release-status';
 import ReleaseRow from '@/components/schedule/ReleaseRow';
@@ -14,33 +15,6 @@ import { useAccount } from '@/hooks/use-account';
 import { useLocalClock } from '@/hooks/use-local-clock';
 import { useWeek } from '@/hooks/use-schedule';
 import type { Audio } from '@/types/common';
-import type { ScheduleItem } from '@/types/schedule';
-
-function openEditor({
-  titleId,
-  titleName,
-  episodes,
-  audio,
-  airsAt,
-  movedTo,
-  state,
-  note,
-}: ScheduleItem): void {
-  const whileListed = state === 'delayed' && !movedTo ? 'postponed' : 'on';
-  const standing = state === 'cancelled' ? state : whileListed;
-  router.push({
-    pathname: '/staff/release',
-    params: {
-      titleId,
-      titleName,
-      episodes: episodes.join(),
-      audio,
-      airsAt: movedTo ?? airsAt,
-      standing,
-      note: note ?? '',
-    },
-  });
-}
 
 export default function SchedulePage(): ReactNode {
   const clock = useLocalClock();
@@ -53,6 +27,7 @@ export default function SchedulePage(): ReactNode {
   const date = picked ?? clock.today;
   const week = useWeek(date, { timezone: clock.timeZone, scope: showsAll ? 'all' : 'library', audio });
   const isEmptyWeek = week.data?.days.every((day) => day.items.length === 0);
+  const emptyWeekAdvice = showsAll ? 'Try another week.' : 'Ring the bell of an airing title to follow it.';
 
   return (
     <Page title="Schedule" actions={<CalendarButton />}>
@@ -82,18 +57,20 @@ export default function SchedulePage(): ReactNode {
         extraData={clock}
         keyExtractor={keyOf}
         ListHeaderComponent={PermissionHint}
-        renderItem={({ item }) => {
-          const isEditable = isStaff && item.episodes.length > 0 && item.state !== 'released';
-          return (
-            <ReleaseRow item={item} clock={clock} onEdit={isEditable ? () => openEditor(item) : undefined} />
-          );
-        }}
+        ListFooterComponent={
+          isEmptyWeek && !showsAll ? <AiringSuggestions date={date} audio={audio} clock={clock} /> : null
+        }
+        renderItem={({ item }) => (
+          <ReleaseRow
+            item={item}
+            clock={clock}
+            onEdit={isStaff && isEditable(item) ? () => openReleaseEditor(item) : undefined}
+          />
+        )}
         empty={{
           icon: 'calendar-blank-outline',
           title: isEmptyWeek ? 'Nothing this week' : 'Nothing on this day',
-          detail: isEmptyWeek
-            ? 'Ring the bell of an airing title to follow it.'
-            : 'Days with a dot have releases.',
+          detail: isEmptyWeek ? emptyWeekAdvice : 'Days with a dot have releases.',
           action: showsAll ? undefined : { label: 'See what is airing', onPress: () => setShowsAll(true) },
         }}
       />

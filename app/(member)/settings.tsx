@@ -8,6 +8,7 @@ import SignOutRow from '@/components/account/SignOutRow';
 import StaffRows from '@/components/account/StaffRows';
 import ThemeChooser from '@/components/account/ThemeChooser';
 import DownloadSettingsRows from '@/components/downloads/DownloadSettingsRows';
+import TestAlertRow from '@/components/schedule/TestAlertRow';
 import MenuRow from '@/components/ui/MenuRow';
 import Page from '@/components/ui/Page';
 import SectionHeading from '@/components/ui/SectionHeading';
@@ -34,6 +35,7 @@ export default function SettingsPage(): ReactNode {
         value={account.episodeAlerts}
         onChange={(episodeAlerts) => save({ episodeAlerts })}
       />
+      <TestAlertRow />
       <SwitchRow
         icon="message-outline"
         title="Chat alerts"

@@ -16,6 +16,11 @@ export default function StaffRows(): ReactNode {
         title="Suspended users"
         onPress={() => router.push('/staff/suspended')}
       />
+      <MenuRow
+        icon="calendar-edit"
+        title="Slots and releases"
+        onPress={() => router.push('/staff/schedule')}
+      />
     </>
   );
 }

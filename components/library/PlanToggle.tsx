@@ -12,7 +12,7 @@ interface PlanToggleProps {
 
 /** Absent for a title in Watching or Completed, so that a stray tap cannot move it. */
 export default function PlanToggle({ title }: PlanToggleProps): ReactNode {
-  const { status, move } = useLibraryPlace(title.id);
+  const { status, move } = useLibraryPlace(title.id, title);
   const backgroundColor = usePalette().surface;
   if (status !== null && status !== 'planned') return null;
   return (

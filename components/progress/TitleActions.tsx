@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import LibrarySheet from '@/components/library/LibrarySheet';
 import Button from '@/components/ui/Button';
-import OptionSheet from '@/components/ui/OptionSheet';
 import { LIBRARY_LISTS } from '@/constants/library';
 import { SPACE } from '@/constants/metrics';
 import { useLibraryPlace } from '@/hooks/use-library';
@@ -24,17 +24,11 @@ function playLabel(next: { episode: EpisodeSummary; positionSec: number } | unde
 }
 
 export default function TitleActions({ title }: TitleActionsProps): ReactNode {
-  const { status, move } = useLibraryPlace(title.id);
+  const { status } = useLibraryPlace(title.id);
   const { saved, isLoading } = useTitleProgress(title.id);
   const [isChoosing, setChoosing] = useState(false);
   const next = upNext(title.episodes, saved);
   const listName = LIBRARY_LISTS.find(({ value }) => value === status)?.label;
-  const lists = LIBRARY_LISTS.map(({ value, label }) => ({
-    label,
-    checked: value === status,
-    onPress: () => move(value),
-  }));
-  const removal = { label: 'Remove from library', destructive: true, onPress: () => move(null) };
   return (
     <View style={styles.row}>
       <Button
@@ -54,11 +48,7 @@ export default function TitleActions({ title }: TitleActionsProps): ReactNode {
         style={styles.button}
       />
       {isChoosing && (
-        <OptionSheet
-          title="Library status"
-          options={status ? [...lists, removal] : lists}
-          onClose={() => setChoosing(false)}
-        />
+        <LibrarySheet heading="Library status" title={title} onClose={() => setChoosing(false)} />
       )}
     </View>
   );

@@ -1,9 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import IconButton from '@/components/ui/IconButton';
 import ImageRow from '@/components/ui/ImageRow';
 import Label from '@/components/ui/Label';
+import { ROW_HEIGHT, TOUCH_SIZE } from '@/constants/metrics';
 import type { LocalClock } from '@/hooks/use-local-clock';
+import { usePalette } from '@/hooks/use-palette';
 import { useBell } from '@/hooks/use-schedule';
 import { nameRelease } from '@/rules/release-wording';
 import { openPlayer } from '@/store/player-store';
@@ -16,17 +19,19 @@ const MILESTONES = { premiere: 'Premiere', finale: 'Finale', season: 'Whole seas
 interface ReleaseRowProps {
   item: ScheduleItem;
   clock: LocalClock;
+  /** For a list of more than one day. */
+  showsDay?: boolean;
   /** Given, the row has staff's Edit button. */
   onEdit?(): void;
 }
 
-export default function ReleaseRow({ item, clock, onEdit }: ReleaseRowProps): ReactNode {
+export default function ReleaseRow({ item, clock, showsDay, onEdit }: ReleaseRowProps): ReactNode {
   const { titleId, titleName, episodeId, milestone, behind, note } = item;
   const bell = useBell(item);
   const status = statusOf(item, clock);
-  const detail = [clock.timeOf(item.airsAt), nameRelease(item), milestone && MILESTONES[milestone]]
-    .filter(Boolean)
-    .join(' · ');
+  const backgroundColor = usePalette().filled;
+  const when = showsDay ? clock.dayAndTimeOf(item.airsAt) : clock.timeOf(item.airsAt);
+  const detail = [when, nameRelease(item), milestone && MILESTONES[milestone]].filter(Boolean).join(' · ');
   const standing = behind > 0 ? `${status.text} · ${behind} behind` : status.text;
   const ringing = bell.isBlocked ? 'bell-alert' : 'bell';
   return (
@@ -38,25 +43,33 @@ export default function ReleaseRow({ item, clock, onEdit }: ReleaseRowProps): Re
       onPress={() => router.push(`/title/${titleId}`)}
       trailing={
         <>
-          {onEdit && (
-            <IconButton icon="pencil-outline" label={`Edit release of ${titleName}`} onPress={onEdit} />
-          )}
           {episodeId && (
             <IconButton
               icon="play"
-              tone="accent"
+              tone="onFilled"
               label={`Play ${titleName}`}
               onPress={() => openPlayer(episodeId)}
+              style={[styles.play, { backgroundColor }]}
             />
           )}
-          {episodeId && <ReleaseDownload titleId={titleId} episodeId={episodeId} />}
-          <IconButton
-            icon={bell.isOn ? ringing : 'bell-outline'}
-            tone={bell.isOn ? 'accent' : 'muted'}
-            label={`Alerts for ${titleName}`}
-            checked={bell.isOn}
-            onPress={bell.toggle}
-          />
+          <View>
+            <IconButton
+              icon={bell.isOn ? ringing : 'bell-outline'}
+              tone={bell.isOn ? 'accent' : 'muted'}
+              label={`Alerts for ${titleName}`}
+              checked={bell.isOn}
+              onPress={bell.toggle}
+            />
+            {episodeId && <ReleaseDownload titleId={titleId} episodeId={episodeId} />}
+            {onEdit && (
+              <IconButton
+                icon="pencil-outline"
+                tone="muted"
+                label={`Edit release of ${titleName}`}
+                onPress={onEdit}
+              />
+            )}
+          </View>
         </>
       }
     >
@@ -71,3 +84,8 @@ export default function ReleaseRow({ item, clock, onEdit }: ReleaseRowProps): Re
     </ImageRow>
   );
 }
+
+const styles = StyleSheet.create({
+  // On the cover: three buttons side by side would leave a narrow phone no room for the name.
+  play: { position: 'absolute', left: (ROW_HEIGHT - TOUCH_SIZE) / 2, borderRadius: TOUCH_SIZE / 2 },
+});

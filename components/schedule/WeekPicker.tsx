@@ -1,12 +1,12 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Button from '@/components/ui/Button';
 import IconButton from '@/components/ui/IconButton';
 import Label from '@/components/ui/Label';
 import SegmentedControl from '@/components/ui/SegmentedControl';
-import { CONTROL_HEIGHT } from '@/constants/metrics';
+import { CONTROL_HEIGHT, GUTTER, TOUCH_SIZE } from '@/constants/metrics';
 import { mondayOf, weekDates } from '@/rules/schedule';
 import { shiftDate } from '@/rules/time';
 import type { ScheduleWeek } from '@/types/schedule';
@@ -23,6 +23,8 @@ const write = (date: string, pattern: string): string => format(parseISO(date), 
 export default function WeekPicker({ date, today, week, onChange }: WeekPickerProps): ReactNode {
   const monday = mondayOf(date);
   const dates = weekDates(date);
+  // On a narrow phone the days reach into the gutters, so that each stays wide enough for a thumb.
+  const marginHorizontal = Math.min(0, (useWindowDimensions().width - 7 * TOUCH_SIZE) / 2 - GUTTER);
   const segments = dates.map((day, index) => {
     const count = week?.days[index]?.items.length ?? 0;
     return {
@@ -42,7 +44,13 @@ export default function WeekPicker({ date, today, week, onChange }: WeekPickerPr
         <IconButton icon="chevron-left" label="Previous week" onPress={() => onChange(shiftDate(date, -7))} />
         <IconButton icon="chevron-right" label="Next week" onPress={() => onChange(shiftDate(date, 7))} />
       </View>
-      <SegmentedControl label="Day" segments={segments} value={date} onChange={onChange} />
+      <SegmentedControl
+        label="Day"
+        segments={segments}
+        value={date}
+        onChange={onChange}
+        style={{ marginHorizontal }}
+      />
     </View>
   );
 }

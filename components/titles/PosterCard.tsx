@@ -6,16 +6,18 @@ import Label from '@/components/ui/Label';
 import Picture from '@/components/ui/Picture';
 import Touchable from '@/components/ui/Touchable';
 import { POSTER_WIDTH, RADIUS, SPACE, TOUCH_SIZE } from '@/constants/metrics';
+import { WEEKDAYS } from '@/constants/weekdays';
 import { usePalette } from '@/hooks/use-palette';
 import type { TitleSummary } from '@/types/titles';
 
 const COVER_HEIGHT = 200;
-const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 
 interface PosterCardProps {
   title: TitleSummary;
   /** The pill's two ends, in place of the audio and the airing day. */
   pill?: [string, string];
+  /** In place of the Plan to watch toggle. */
+  corner?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -26,7 +28,12 @@ function pillOf({ hasDub, status, airingDay, episodeCount }: TitleSummary): [str
   return [audio, episodeCount ? `${episodeCount} ep` : ''];
 }
 
-export default function PosterCard({ title, pill = pillOf(title), style }: PosterCardProps): ReactNode {
+export default function PosterCard({
+  title,
+  pill = pillOf(title),
+  corner,
+  style,
+}: PosterCardProps): ReactNode {
   const backgroundColor = usePalette().surface;
   return (
     <View style={[styles.card, { backgroundColor }, style]}>
@@ -46,9 +53,7 @@ export default function PosterCard({ title, pill = pillOf(title), style }: Poste
           </Label>
         </View>
       </Touchable>
-      <View style={styles.toggle}>
-        <PlanToggle title={title} />
-      </View>
+      <View style={styles.toggle}>{corner ?? <PlanToggle title={title} />}</View>
     </View>
   );
 }

@@ -5,15 +5,17 @@ import { LIST_END_SPACE, PAGE_MAX_WIDTH, POSTER_WIDTH, SPACE } from '@/constants
 import type { TitleSummary } from '@/types/titles';
 import PosterCard from './PosterCard';
 
-type PosterGridProps = Omit<QueryListProps<TitleSummary>, 'renderItem'>;
+interface PosterGridProps extends Omit<QueryListProps<TitleSummary>, 'renderItem'> {
+  renderCorner?(title: TitleSummary): ReactNode;
+}
 
-export default function PosterGrid(list: PosterGridProps): ReactNode {
+export default function PosterGrid({ renderCorner, ...list }: PosterGridProps): ReactNode {
   const width = Math.min(useWindowDimensions().width, PAGE_MAX_WIDTH);
   return (
     <QueryList
       numColumns={Math.max(2, Math.floor(width / (POSTER_WIDTH + SPACE.xl)))}
       keyExtractor={(title) => title.id}
-      renderItem={({ item }) => <PosterCard title={item} style={styles.card} />}
+      renderItem={({ item }) => <PosterCard title={item} corner={renderCorner?.(item)} style={styles.card} />}
       contentContainerStyle={styles.content}
       {...list}
     />

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/metrics';
 import { usePalette } from '@/hooks/use-palette';
 import Button from './Button';
 import Label from './Label';
+import Overlay from './Overlay';
 
 interface ConfirmDialogProps {
   title: string;
@@ -32,14 +33,7 @@ export default function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
   } = props;
   const palette = usePalette();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onCancel}
-    >
+    <Overlay label={title} onClose={onCancel}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { backgroundColor: palette.scrim }]}>
         <View style={[styles.dialog, { backgroundColor: palette.page }]}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
@@ -65,7 +59,7 @@ export default function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     overflow: 'hidden',
   },
-  main: { flex: 1, flexDirection: 'row', minHeight: ROW_HEIGHT },
+  main: { flex: 1, alignSelf: 'stretch', flexDirection: 'row', minHeight: ROW_HEIGHT },
   image: { width: ROW_HEIGHT },
   text: {
     flex: 1,

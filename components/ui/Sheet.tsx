@@ -1,12 +1,13 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, RADIUS, SPACE } from '@/constants/metrics';
 import { usePalette } from '@/hooks/use-palette';
 import IconButton from './IconButton';
 import Label from './Label';
+import Overlay from './Overlay';
 
 interface SheetProps {
   title: string;
@@ -14,20 +15,13 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** Open for as long as it is rendered. The Modal puts it above everything, and handles Back and Escape. */
+/** Open for as long as it is rendered. */
 export default function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const palette = usePalette();
   const { bottom, left, right } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <GestureHandlerRootView style={[styles.fill, { backgroundColor: palette.scrim }]}>
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <BottomSheet
@@ -58,7 +52,7 @@ export default function Sheet({ title, onClose, children }: SheetProps): ReactNo
           </BottomSheetScrollView>
         </BottomSheet>
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 }
 

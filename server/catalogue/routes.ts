@@ -2,6 +2,7 @@ import type { ServerContext } from '@/server/context';
 import type { Router } from '@/server/http/router';
 import { MAX_PICTURE_BYTES, readUpload } from '@/server/storage/pictures';
 import { catalogueEndpoints } from '@/types/catalogue';
+import { scheduleChanged } from '@/types/schedule';
 import { listGenres, listTitles, loadTitleDetail } from './browse';
 import { replaceCoverAsStaff } from './covers';
 import { editTitle } from './save-titles';
@@ -12,6 +13,8 @@ export function catalogueRoutes(router: Router, context: ServerContext): void {
   router.handle(catalogueEndpoints.detail, ({ params }) => loadTitleDetail(context, params.id));
   router.handle(catalogueEndpoints.edit, async ({ params, body }) => {
     await editTitle(context, params.id, body);
+    // A slot, a status or an episode count changes what is expected.
+    context.realtime.toEveryone(scheduleChanged, {});
     return loadTitleDetail(context, params.id);
   });
   router.handle(catalogueEndpoints.uploadCover, async ({ params, request }) => {

@@ -4,6 +4,7 @@ import * as catalogue from '@/server/catalogue/tables';
 import * as chats from '@/server/chats/tables';
 import * as clans from '@/server/clans/tables';
 import * as jobs from '@/server/jobs/tables';
+import * as libraryChoiceStamps from '@/server/library/choice-stamps';
 import * as library from '@/server/library/tables';
 import * as media from '@/server/media/tables';
 import * as progress from '@/server/progress/tables';
@@ -32,4 +33,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '042-clans': clans,
   '070-reels': reels,
   '050-safety': safety,
+  '110-library-choice-stamps': libraryChoiceStamps,
 };

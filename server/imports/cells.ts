@@ -13,9 +13,9 @@ export function columnKey(name: string): string {
 
 /** "1.000" is left alone: it is one in some countries and a thousand in others. */
 export function toNumber(value: unknown): unknown {
-  return typeof value === 'string' && /^[+-]?\d+([.,]\d{1,2})?$/.test(value)
-    ? Number(value.replace(',', '.'))
-    : value;
+  if (typeof value !== 'string') return value;
+  const text = value.normalize('NFKC');
+  return /^[+-]?\d+([.,]\d{1,2})?$/.test(text) ? Number(text.replace(',', '.')) : value;
 }
 
 export function toBoolean(value: unknown): unknown {

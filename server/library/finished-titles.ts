@@ -29,7 +29,11 @@ async function settle(trx: Trx, key: EntryKey, now: number): Promise<boolean> {
  * Moves titles that have become finished to Completed, for those who had completed the last episode.
  * It looks at the data, not at events, because any process may change a title's status.
  */
-export async function settleFinishedTitles(context: ServerContext, userId?: string): Promise<void> {
+export async function settleFinishedTitles(
+  context: ServerContext,
+  userId?: string,
+  at = context.now(),
+): Promise<void> {
   let due = context.db
     .selectFrom('caughtUpTitles')
     .innerJoin('titles', 'titles.id', 'caughtUpTitles.titleId')
@@ -37,7 +41,7 @@ export async function settleFinishedTitles(context: ServerContext, userId?: stri
     .where('titles.status', '=', 'finished');
   if (userId) due = due.where('userId', '=', userId);
   for (const key of await due.execute()) {
-    if (await commitFor(context, key.userId, (trx) => settle(trx, key, context.now()))) {
+    if (await commitFor(context, key.userId, (trx) => settle(trx, key, at))) {
       context.realtime.toUsers(key.userId, libraryChanged, { titleId: key.titleId });
     }
   }

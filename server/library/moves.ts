@@ -3,7 +3,8 @@ import { precompiled } from '@/server/db/portable';
 import type { Trx } from '@/server/db/schema';
 import type { Place } from '@/server/progress/places';
 import type { Progress } from '@/types/progress';
-import { findEntry, storeEntry } from './entries';
+import { readChoiceStamps } from './changes';
+import { findEntry, storeEntry, type EntryKey } from './entries';
 
 // Asked on every tick of a first episode.
 const entryQuery = perContext(({ db }) =>
@@ -15,6 +16,11 @@ const entryQuery = perContext(({ db }) =>
       .where('titleId', '=', ''),
   ),
 );
+
+/** Playback that arrives late does not bring back a title that the viewer has removed since. */
+async function wasRemovedAfter(trx: Trx, key: EntryKey, stamp: number): Promise<boolean> {
+  return (await readChoiceStamps(trx, key)).listChosenAt > stamp;
+}
 
 /** Playing an episode 1 that is not completed moves its title to Watching. Says whether it moved. */
 export async function moveOnStart(
@@ -32,6 +38,7 @@ export async function moveOnStart(
   // A late write leaves a newer move alone, except that a title once begun is no longer only planned.
   const beginsPlanned = entry?.status === 'planned' && before.playedAt === null;
   if (entry && entry.updatedAt > stamp && !beginsPlanned) return false;
+  if (!entry && (await wasRemovedAfter(trx, key, stamp))) return false;
   await storeEntry(trx, key, { status: 'watching' }, stamp);
   return true;
 }
@@ -66,6 +73,7 @@ export async function moveOnCompletion(trx: Trx, before: Place, after: Progress)
   const entry = await findEntry(trx, key);
   if (entry?.status === 'completed' || (entry && before.progress.completed && entry.updatedAt > stamp))
     return false;
+  if (!entry && (await wasRemovedAfter(trx, key, stamp))) return false;
   await storeEntry(trx, key, { status: 'completed' }, stamp);
   return true;
 }

@@ -34,6 +34,8 @@ const TITLE_COLUMNS = [
   'titles.episodeCount',
 ] as const;
 
+const STATE_WHEN_OFF = { postponed: 'delayed', cancelled: 'cancelled' } as const;
+
 function selectedTitles(db: Db, { followerId, titleId }: Selection) {
   const titles = db.selectFrom('titles').select(TITLE_COLUMNS);
   if (titleId) return titles.where('titles.id', '=', titleId);
@@ -61,11 +63,14 @@ export async function knownReleases(
     .where('releases.airsAt', '>=', span.from)
     .where('releases.airsAt', '<', span.to)
     .execute();
+  const at = now();
+  // The rows are completed in place: copying hundreds of them costs as much as reading them.
   return rows.map((row) => {
-    if (row.episodeId && (row.audio === 'sub' || row.hasDub)) return { ...row, state: 'released' };
-    const byClock = row.airsAt <= now() ? 'aired' : 'scheduled';
-    const state = ({ on: byClock, postponed: 'delayed', cancelled: 'cancelled' } as const)[row.standing];
-    return { ...row, episodeId: null, state };
+    if (row.episodeId && (row.audio === 'sub' || row.hasDub))
+      return Object.assign(row, { state: 'released' as const });
+    const state =
+      row.standing === 'on' ? (row.airsAt <= at ? 'aired' : 'scheduled') : STATE_WHEN_OFF[row.standing];
+    return Object.assign(row, { episodeId: null, state } as const);
   });
 }
 

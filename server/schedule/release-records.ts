@@ -17,7 +17,7 @@ export interface ReleaseRecord {
 }
 
 const DATE_TIME =
-  /^(\d{4}-\d\d-\d\d)[T ]([0-2]?\d):([0-5]\d)(?::([0-5]\d)(\.\d+)?)?\s*(Z|UTC|[+-][01]\d(?::?[0-5]\d)?)?$/i;
+  /^(\d{4}[-/.]\d\d?[-/.]\d\d?)(?:T|\s+)([0-2]?\d):([0-5]\d)(?::([0-5]\d)(\.\d+)?)?\s*(Z|UTC|[+-][01]\d(?::?[0-5]\d)?)?$/i;
 const LAST_SECOND = Date.UTC(2200, 0) / SECOND_MS;
 
 function offsetMs(offset: string): number {
@@ -27,7 +27,13 @@ function offsetMs(offset: string): number {
 
 /** The instant, or what is wrong with the text. Only year-first dates are read: 03/04 is two different days. */
 function readInstant(text: string, timeZone: string | null | undefined): number | string {
-  const [, date = '', hours, minutes, seconds = '00', fraction = '0', offset] = DATE_TIME.exec(text) ?? [];
+  const [, written = '', hours, minutes, seconds = '00', fraction = '0', offset] =
+    DATE_TIME.exec(text.normalize('NFKC')) ?? [];
+  // A Japanese spreadsheet saves 2027/1/8.
+  const date = written
+    .split(/[-/.]/)
+    .map((part) => part.padStart(2, '0'))
+    .join('-');
   if (!z.iso.date().safeParse(date).success)
     return 'Write a real date, year first, such as 2027-01-08T15:30+09:00.';
   if (!offset && !timeZone) return 'Add an offset such as +09:00, or a timezone column.';
@@ -50,7 +56,15 @@ const rowSchema = z
   .object({
     externalId: externalIdSchema,
     episode: z.preprocess(toNumber, episodeNumberSchema),
-    audio: z.preprocess((value) => String(value ?? 'sub').toLowerCase(), audioSchema).default('sub'),
+    audio: z
+      .preprocess(
+        (value) =>
+          String(value ?? 'sub')
+            .normalize('NFKC')
+            .toLowerCase(),
+        z.enum(audioSchema.options, 'Use sub or dub.'),
+      )
+      .default('sub'),
     airsAt: z.string('Write a date and time, such as 2027-01-08T15:30+09:00.'),
     timezone: timeZoneSchema.nullish(),
     note: releaseNoteSchema.nullish(),

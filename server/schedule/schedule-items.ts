@@ -60,6 +60,7 @@ export async function toScheduleItems(
   return [...groups.values()].map((group) => {
     const [{ titleId, titleName, coverKey, episodeCount, audio, airsAt, state, movedTo, episodeId }] = group;
     const episodes = group.flatMap((one) => one.episode ?? []);
+    const { libraryStatus, notify, behind } = following.get(titleId) ?? NOT_FOLLOWED;
     return {
       titleId,
       titleName,
@@ -72,7 +73,9 @@ export async function toScheduleItems(
       note: group.find((one) => one.note)?.note ?? null,
       milestone: milestoneOf(episodes, episodeCount),
       episodeId: episodeId ?? null,
-      ...(following.get(titleId) ?? NOT_FOLLOWED),
+      libraryStatus,
+      notify,
+      behind,
     };
   });
 }

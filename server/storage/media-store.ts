@@ -1,6 +1,7 @@
 import { mkdir, rename, rm, open } from 'node:fs/promises';
 import { randomUUID } from 'node:crypto';
 import { dirname, join } from 'node:path';
+import { LRUCache } from 'lru-cache';
 import { DAY_MS, HOUR_MS } from '@/rules/time';
 import { isSigned, sign } from '@/server/signatures';
 import { API_PREFIX } from '@/types/endpoint';
@@ -37,6 +38,12 @@ export function createMediaStore(folder: string, secret: string, now: () => numb
   const signedText = (expiresAt: string, scope: string, key: string): string =>
     `${expiresAt}.${scope}.${scope === 'd' ? dirname(key) : key}`;
 
+  // A page of covers would otherwise spend most of its time signing the same URLs again.
+  const signatures = new LRUCache<string, string>({
+    max: 10_000,
+    memoMethod: (text) => sign(secret, 'media', text),
+  });
+
   const pathOf = (key: string): string => (isMediaKey(key) ? join(folder, key) : notFound('file'));
 
   const urlOf: MediaStore['urlOf'] = (key, { lifetimeMs = DEFAULT_URL_LIFETIME_MS, wholeFolder } = {}) => {
@@ -44,7 +51,7 @@ export function createMediaStore(folder: string, secret: string, now: () => numb
     const step = lifetimeMs / 2;
     const expiresAt = Math.round((Math.floor(now() / step) + 2) * step).toString(36);
     const scope = wholeFolder ? 'd' : 'f';
-    const signature = sign(secret, 'media', signedText(expiresAt, scope, key));
+    const signature = signatures.memo(signedText(expiresAt, scope, key));
     return `${API_PREFIX}/media/${expiresAt}.${scope}.${signature}/${key}`;
   };
 

@@ -1,8 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { inChunks } from '@/server/db/portable';
 import { clientFor, PASSWORD } from '@/tests/support/client';
-import { follow, publishBare } from '@/tests/support/releases';
+import { addFollowers, follow, publishBare } from '@/tests/support/releases';
 import { addTitle } from '@/tests/support/rows';
 import { startTestServer, useServer } from '@/tests/support/server';
 
@@ -61,19 +59,7 @@ test('each device collects an alert once, however often it registers', async () 
 test('a restart while followers are being told loses and repeats nothing, nor does publishing again', async () => {
   const first = await startTestServer();
   const title = await addTitle(first.db);
-  const ids = Array.from({ length: 2100 }, () => randomUUID());
-  for (const chunk of inChunks(ids)) {
-    const users = chunk.map((id) => ({ id, email: id, username: id, usernameKey: id }));
-    const entries = chunk.map((userId) => ({ userId, titleId: title.id, updatedAt: 0 }));
-    await first.db
-      .insertInto('users')
-      .values(users.map((user) => ({ ...user, birthYear: 2000, timezone: 'UTC', createdAt: 0 })))
-      .execute();
-    await first.db
-      .insertInto('libraryEntries')
-      .values(entries.map((entry) => ({ ...entry, status: 'watching', notify: 1 })))
-      .execute();
-  }
+  const ids = await addFollowers(first.context, title.id, 2100);
   await publishBare(first.context, title.id, [1]);
   await first.close();
 

@@ -1,37 +1,14 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/rules/time';
-import { addEpisode, addTitle } from '@/tests/support/rows';
+import { household } from '@/tests/support/household';
 import { useServer } from '@/tests/support/server';
-import { viewerDevice, type Network } from '@/tests/support/viewer-device';
+import type { Network } from '@/tests/support/viewer-device';
 
 const server = useServer();
-const START = Date.parse('2031-03-03T10:00:00Z');
-
-async function household(skews = [0, 0]) {
-  let now = START;
-  server.setClock(now);
-  const user = await server.signUp({ timezone: 'UTC' });
-  const title = await addTitle(server.db);
-  const episodes = await Promise.all([1, 2, 3].map((number) => addEpisode(server.db, title.id, { number })));
-  return {
-    user,
-    episodes,
-    episode: episodes[0],
-    devices: skews.map((skew) => viewerDevice(user, () => now, skew)),
-    now: () => now,
-    wait: (ms = MINUTE_MS) => server.setClock((now += ms)),
-    saved: (episode = episodes[0]) => user.get(`/progress/${episode.id}`),
-  };
-}
 
 test('a position reached offline survives a kill, and is sent at launch', async () => {
-  const {
-    devices: [a],
-    episode,
-    wait,
-    saved,
-  } = await household();
+  const { a, episode, wait, saved } = await household(server);
   await a.play(episode, 300);
   a.link.network = 'offline';
   await a.killAndLaunch();
@@ -47,12 +24,7 @@ test('a position reached offline survives a kill, and is sent at launch', async 
 });
 
 test('a device whose clock is five minutes slow still wins by being later', async () => {
-  const {
-    devices: [a, b],
-    episode,
-    wait,
-    saved,
-  } = await household([0, -5 * MINUTE_MS]);
+  const { a, b, episode, wait, saved } = await household(server, [0, -5 * MINUTE_MS]);
   await a.play(episode, 500);
   wait(2 * MINUTE_MS);
   b.link.network = 'offline';
@@ -63,12 +35,7 @@ test('a device whose clock is five minutes slow still wins by being later', asyn
 });
 
 test('a paused player writes nothing, and is offered the place that another device reached', async () => {
-  const {
-    devices: [a, b],
-    episode,
-    wait,
-    saved,
-  } = await household();
+  const { a, b, episode, wait, saved } = await household(server);
   const paused = await a.open(episode);
   await paused.moved(episode.id, 300);
   wait();
@@ -86,12 +53,7 @@ test('a paused player writes nothing, and is offered the place that another devi
 });
 
 test('playing on from a stale position wins, and the displaced one is offered', async () => {
-  const {
-    devices: [a, b],
-    episode,
-    wait,
-    saved,
-  } = await household();
+  const { a, b, episode, wait, saved } = await household(server);
   await a.play(episode, 300);
   wait();
   await b.play(episode, 1152);
@@ -108,23 +70,14 @@ test('playing on from a stale position wins, and the displaced one is offered', 
 });
 
 test('a late tick from the last episode is not saved for the next', async () => {
-  const {
-    devices: [a],
-    episodes,
-    saved,
-  } = await household();
+  const { a, episodes, saved } = await household(server);
   await (await a.open(episodes[1])).moved(episodes[0].id, 1321);
   await a.send();
   expect(await saved(episodes[1])).toMatchObject({ positionSec: 0, completed: false });
 });
 
 test('steady playback is sent every ten seconds', async () => {
-  const {
-    devices: [a],
-    episode,
-    wait,
-    saved,
-  } = await household();
+  const { a, episode, wait, saved } = await household(server);
   const sitting = await a.open(episode);
   for (let second = 1; second <= 25; second++) {
     wait(1000);
@@ -150,7 +103,7 @@ test('three devices on bad clocks and networks end where a model on true time do
     fc.tuple(skew, skew, skew),
     fc.array(step, { minLength: 6, maxLength: 16 }),
     async (skews, steps) => {
-      const { user, devices, episodes, now, wait, saved } = await household(skews);
+      const { user, devices, episodes, now, wait, saved } = await household(server, skews);
       const model = episodes.map(() => ({ positionSec: 0, completed: false }));
       const completionDays = new Set<number>();
       const today = () => Math.floor(now() / DAY_MS);

@@ -1,7 +1,11 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { TZDate } from '@date-fns/tz';
+import { format } from 'date-fns/format';
 import ICAL from 'ical.js';
 import { beforeEach, expect, test } from 'vitest';
+import { HOUR_MS } from '@/rules/time';
+import { importTitles } from '@/server/catalogue/import-titles';
 import { readRecords } from '@/server/imports/read-records';
 import type { PreparedMedia } from '@/server/media/prepared-media';
 import { publishEpisodes } from '@/server/media/publish';
@@ -9,12 +13,14 @@ import { importSchedule } from '@/server/schedule/import-schedule';
 import { follow, publishBare } from '@/tests/support/releases';
 import { addTitle } from '@/tests/support/rows';
 import { REAL_DATA_DIR, realData, scratchDir } from '@/tests/support/scratch';
-import { useServer } from '@/tests/support/server';
+import { startTestServer, useServer } from '@/tests/support/server';
 
 const server = useServer();
 beforeEach(() => server.setClock('2027-01-04T00:00Z'));
 
 const FRIDAYS = { airingDay: 5, airingTime: '15:00', timezone: 'UTC' };
+const audios: PreparedMedia['audios'] = [{ audio: 'sub', stem: 'sub' }];
+const media = { folderKey: 'episodes/none', durationSec: 60, rungs: [], audios, subtitles: [], notes: [] };
 const importFile = async (file: string) => importSchedule(server.context, await readRecords(file), '.');
 
 async function followedShow(fields = {}) {
@@ -46,7 +52,7 @@ test('a slot of Saturday 25:30 in Tokyo is Sunday there and Saturday in Los Ange
 });
 
 test('a double premiere is one row, the next week is episode 3, and nothing follows the finale', async () => {
-  const { week, importRows, reminders } = await followedShow({ ...FRIDAYS, episodeCount: 3 });
+  const { title, viewer, week, importRows, reminders } = await followedShow({ ...FRIDAYS, episodeCount: 3 });
   await importRows('1,2027-01-08T15:00Z', '2,2027-01-08T15:00Z');
   expect(await week('2027-01-08')).toMatchObject([
     { episodes: [1, 2], state: 'scheduled', milestone: 'premiere' },
@@ -54,6 +60,8 @@ test('a double premiere is one row, the next week is episode 3, and nothing foll
   expect(await week('2027-01-15')).toMatchObject([{ episodes: [3], state: 'expected', milestone: 'finale' }]);
   expect(await week('2027-01-22')).toEqual([]);
   server.setClock('2027-01-16T00:00Z');
+  await publishBare(server.context, title.id, [1, 2]);
+  expect((await viewer.get('/alerts')).items).toMatchObject([{ episodes: [1, 2] }]);
   expect(await reminders()).toEqual([]);
 });
 
@@ -102,8 +110,6 @@ test('due at 15:00 and playable at 17:00 is one alert, at 17:00', async () => {
 
 test('media added early is listed, waits through a delay, and then goes live by itself', async () => {
   const { title, viewer, week, importRows } = await followedShow(FRIDAYS);
-  const audios: PreparedMedia['audios'] = [{ audio: 'sub', stem: 'sub' }];
-  const media = { folderKey: 'episodes/none', durationSec: 60, rungs: [], audios, subtitles: [], notes: [] };
   await importRows('1,2027-01-08T15:00Z');
   await publishEpisodes(server.context, title.id, [
     { number: 1, media },
@@ -115,6 +121,20 @@ test('media added early is listed, waits through a delay, and then goes live by 
   const states = async () => (await week('2027-01-08')).map((item: any) => item.state);
   await expect.poll(states, { timeout: 20_000 }).toEqual(['delayed', 'released']);
   expect((await viewer.get('/alerts')).items).toMatchObject([{ episodes: [1] }]);
+});
+
+test('media that fell due while the server was down goes live at the next start', async () => {
+  const first = await startTestServer();
+  const [title, viewer] = [await addTitle(first.db), await first.signUp()];
+  await follow(first.context, viewer, title);
+  await publishEpisodes(first.context, title.id, [{ number: 1, media, releaseAt: Date.now() + HOUR_MS }]);
+  await first.close();
+  const second = await startTestServer(first.settings);
+  second.advanceClock(2 * HOUR_MS);
+  await expect
+    .poll(() => second.db.selectFrom('alerts').select('userId').execute())
+    .toEqual([{ userId: viewer.id }]);
+  await second.close();
 });
 
 test.each([
@@ -134,9 +154,13 @@ test.each([
 
 test('a time is read by its offset or by the row’s zone', async () => {
   const { week, importRows } = await followedShow();
-  await importRows('1,2027-01-08 24:30,,,Asia/Tokyo', '2,2027-01-08T12:30:00-03:00');
+  await importRows(
+    '1,2027-01-08 24:30,,,Asia/Tokyo',
+    '2,2027-01-08T12:30:00-03:00',
+    '３,2027/1/9 0:30,ＳＵＢ,,Asia/Tokyo',
+  );
   expect(await week('2027-01-08', 'America/Argentina/Buenos_Aires')).toMatchObject([
-    { date: '2027-01-08', episodes: [1, 2], airsAt: '2027-01-08T15:30:00.000Z' },
+    { date: '2027-01-08', episodes: [1, 2, 3], airsAt: '2027-01-08T15:30:00.000Z' },
   ]);
 });
 
@@ -149,6 +173,39 @@ test('only staff put a release on a break, which stops the slot and survives an 
   expect(await importRows('4,2027-01-09T15:00Z')).toContain('Left as staff set them: 1');
   expect(await week('2027-01-08')).toMatchObject([{ date: '2027-01-08', state: 'delayed', movedTo: null }]);
   expect(await week('2027-01-15')).toEqual([]);
+  expect(await reminders()).toEqual([]);
+});
+
+test('a slot that staff set survives an import, which still updates the rest', async () => {
+  const { title, week } = await followedShow(FRIDAYS);
+  const slot = { airingDay: 6, airingTime: '29:59', timezone: 'Asia/Tokyo' };
+  await (await server.signUpStaff()).patch(`/staff/titles/${title.id}`, slot);
+  const values = { externalId: title.externalId, name: 'Renamed', ...FRIDAYS };
+  await importTitles(server.context, [{ place: 'Row 1', values }], { folder: '.' });
+  expect(await week('2027-01-08')).toMatchObject([
+    { titleName: 'Renamed', airsAt: '2027-01-09T20:59:00.000Z' },
+  ]);
+});
+
+test('weekly at 15:00Z is 10:00 in New York on 7 March and 11:00 on 14 March', async () => {
+  const { week } = await followedShow({ ...FRIDAYS, airingDay: 7 });
+  const timeZone = 'America/New_York';
+  const rows = [...(await week('2027-03-07', timeZone)), ...(await week('2027-03-14', timeZone))];
+  const localTime = (instant: string) => format(new TZDate(instant, timeZone), 'HH:mm');
+  expect(rows.map((row) => `${row.date} ${localTime(row.airsAt)}`)).toEqual([
+    '2027-03-07 10:00',
+    '2027-03-14 11:00',
+  ]);
+});
+
+test('a whole season that drops at once is one row, and a cancelled release has no reminder', async () => {
+  const { title, week, importRows, reminders } = await followedShow({ episodeCount: 3 });
+  await importRows(...[1, 2, 3].map((episode) => `${episode},2027-01-08T15:00Z`));
+  expect(await week('2027-01-08')).toMatchObject([{ episodes: [1, 2, 3], milestone: 'season' }]);
+  const staff = await server.signUpStaff();
+  for (const episode of [1, 2, 3])
+    await staff.put(`/staff/titles/${title.id}/releases`, { episode, standing: 'cancelled' });
+  expect(await week('2027-01-08')).toMatchObject([{ episodes: [1, 2, 3], state: 'cancelled' }]);
   expect(await reminders()).toEqual([]);
 });
 

@@ -1,4 +1,4 @@
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot, router } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { getItemAsync } from 'expo-secure-store';
@@ -9,34 +9,14 @@ import { chooseServer } from '@/services/session';
 import { catalogueEndpoints } from '@/types/catalogue';
 import { tray } from './support/expo-notifications';
 import { players } from './support/expo-video';
-import { nodeFetch, startServerWithOneEpisode } from './support/real-server';
+import { NEWCOMER, withRealServer } from './support/with-server';
 
 jest.mock('expo-notifications', () => require('./support/expo-notifications'));
 jest.mock('expo-task-manager', () => ({ defineTask: () => undefined }));
 jest.mock('expo-background-task', () => ({ registerTaskAsync: async () => undefined }));
-jest.mock('socket.io-client', () => {
-  const socket = {
-    connected: false,
-    on: () => socket,
-    off: () => socket,
-    connect: () => socket,
-    disconnect: () => socket,
-  };
-  return { io: () => socket };
-});
-configure({ asyncUtilTimeout: 40_000 });
+jest.mock('socket.io-client', () => require('./support/socket-io-client'));
 
-let server;
-beforeAll(async () => {
-  server = await startServerWithOneEpisode();
-  Object.defineProperty(globalThis, 'fetch', { value: nodeFetch });
-  // Answers from a real server arrive outside act(), which React would report each time.
-  const report = console.error;
-  jest
-    .spyOn(console, 'error')
-    .mockImplementation((...args) => String(args[0]).includes('act(') || report(...args));
-}, 120_000);
-afterAll(() => server.stop());
+const server = withRealServer();
 
 const press = async (label) => fireEvent.press((await screen.findAllByLabelText(label)).at(-1));
 async function visit(path, heading) {
@@ -50,13 +30,7 @@ test('a newcomer goes from signing up, by way of a tapped alert, to playing an e
   await screen.findByRole('heading', { name: 'Sign in' });
   await press('Create an account');
   await screen.findByLabelText('Username');
-  await signUp({
-    email: 'mika@example.com',
-    password: 'correct horse',
-    username: 'mika',
-    birthYear: 2000,
-    ageConfirmed: true,
-  });
+  await signUp(NEWCOMER);
   expect(await getItemAsync('sign-in-tokens')).toContain('refreshToken');
 
   for (const genre of ['Action', 'Comedy', 'Drama']) await press(genre);

@@ -1,14 +1,16 @@
 import { UnreachableError } from '@/services/api-client';
+import { createLibraryQueue } from '@/services/library-queue';
 import { createOutbox } from '@/services/outbox';
 import { startRecording } from '@/services/playback-recorder';
 import { createProgressLedger, type PlayedEpisode } from '@/services/progress-ledger';
 import { createServerClock } from '@/services/server-clock';
+import { RefusalError } from '@/types/refusal';
 import type { TestUser } from './client';
 import { memoryStorage } from './memory-storage';
 
 export type Network = 'online' | 'offline' | 'loses answers' | 'delays writes';
 
-/** The app's real outbox, ledger and clock, on a network and a device clock that a test controls. */
+/** The app's real outbox, ledger, library queue and clock, on a network and a device clock that a test controls. */
 export function viewerDevice(user: TestUser, trueNow: () => number, skewMs = 0) {
   const storage = memoryStorage();
   const deviceNow = () => trueNow() + skewMs;
@@ -22,19 +24,29 @@ export function viewerDevice(user: TestUser, trueNow: () => number, skewMs = 0) 
       throw error;
     };
     const outbox = createOutbox({ storage, schedule: () => () => undefined, onStorageError });
+    async function write(deliver: () => Promise<any>) {
+      link.writesSent++;
+      if (link.network === 'online') return deliver();
+      if (link.network === 'loses answers') await deliver();
+      if (link.network === 'delays writes') link.delayed.push(deliver);
+      throw new UnreachableError();
+    }
     const api = {
       fetchProgress: (id: string) =>
         link.network === 'online' ? user.get(`/progress/${id}`) : Promise.reject(new UnreachableError()),
-      async saveProgress(id: string, write: unknown) {
-        const deliver = () => user.put(`/progress/${id}`, write);
-        link.writesSent++;
-        if (link.network === 'online') return deliver();
-        if (link.network === 'loses answers') await deliver();
-        if (link.network === 'delays writes') link.delayed.push(deliver);
-        throw new UnreachableError();
-      },
+      saveProgress: (id: string, body: unknown) => write(() => user.put(`/progress/${id}`, body)),
     };
-    return { outbox, ledger: createProgressLedger({ outbox, storage, api, now: clock.now, onStorageError }) };
+    const save = (id: string, change: unknown) =>
+      write(async () => {
+        const { status, body } = await user.call('PATCH', `/library/${id}`, change);
+        if (status >= 400) throw new RefusalError(body.code, body.message);
+        return body.entry;
+      });
+    return {
+      outbox,
+      ledger: createProgressLedger({ outbox, storage, api, now: clock.now, onStorageError }),
+      library: createLibraryQueue({ outbox, save, now: clock.now }),
+    };
   }
 
   let app = launch();
@@ -43,6 +55,7 @@ export function viewerDevice(user: TestUser, trueNow: () => number, skewMs = 0) 
     link,
     open,
     ledger: () => app.ledger,
+    library: () => app.library,
     waiting: () => app.outbox.size(),
     send: () => app.outbox.drain(),
     play: async (episode: PlayedEpisode, positionSec: number) =>

@@ -8,6 +8,7 @@ import { DAY_MS, shiftDate, toInstant } from '@/rules/time';
 const MONDAYS = ['02-01', '03-08', '03-22', '03-29', '04-26', '08-30', '09-20', '09-27', '10-25', '11-01'];
 
 test('in every zone, a release is in exactly one week and on the day that Intl gives', () => {
+  let seed = 0;
   for (const timeZone of Intl.supportedValuesOf('timeZone')) {
     const intl = new Intl.DateTimeFormat('sv-SE', { timeZone });
     const aroundWeekend = fc.integer({ min: 4 * DAY_MS, max: 8 * DAY_MS });
@@ -21,7 +22,7 @@ test('in every zone, a release is in exactly one week and on the day that Intl g
       });
       return listedOn.join() === intl.format(instant);
     });
-    fc.assert(property, { numRuns: 40 });
+    fc.assert(property, { seed: seed++, numRuns: 40 });
   }
 }, 60_000);
 

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import HeaderLinks from '@/components/home/HeaderLinks';
+import EntryButton from '@/components/library/EntryButton';
 import StandingCard from '@/components/library/StandingCard';
 import PosterGrid from '@/components/titles/PosterGrid';
 import IconButton from '@/components/ui/IconButton';
@@ -35,6 +36,7 @@ export default function LibraryTab(): ReactNode {
     <Page title="Library" place="tab" actions={actions} worksOffline>
       <PosterGrid
         query={{ data: titles, error, isPaused, refetch }}
+        renderCorner={(title) => <EntryButton title={title} />}
         empty={{
           icon: 'bookmark-outline',
           ...WHEN_EMPTY[status],

@@ -1,24 +1,30 @@
 const tapListeners = new Set<(response: object) => void>();
 
-/** The system's tray, with permission given. */
+/** The system's side of notifications, with permission given. */
 export const tray = {
   shown: [],
-  tap: (request) => tapListeners.forEach((listener) => listener({ notification: { request } })),
+  /** Waiting for their dates. */
+  scheduled: [],
+  /** The system keeps the last tap, which is how an app learns of the one that launched it. */
+  lastResponse: null,
+  tap(request) {
+    tray.lastResponse = { notification: { request } };
+    tapListeners.forEach((listener) => listener(tray.lastResponse));
+  },
 };
 
 const done = async () => undefined;
 export const AndroidImportance = { LOW: 4, HIGH: 6 };
 export const SchedulableTriggerInputTypes = { DATE: 'date' };
 export const getPermissionsAsync = async () => ({ granted: true, canAskAgain: true, status: 'granted' });
-export const scheduleNotificationAsync = async (request) => void tray.shown.push(request);
-export const getLastNotificationResponse = () => null;
+export const scheduleNotificationAsync = async (request) =>
+  void (request.trigger?.type === 'date' ? tray.scheduled : tray.shown).push(request);
+export const cancelAllScheduledNotificationsAsync = async () => void (tray.scheduled = []);
+export const dismissAllNotificationsAsync = async () => void (tray.shown = []);
+export const getLastNotificationResponse = () => tray.lastResponse;
+export const clearLastNotificationResponse = () => void (tray.lastResponse = null);
 export function addNotificationResponseReceivedListener(listener) {
   tapListeners.add(listener);
   return { remove: () => tapListeners.delete(listener) };
 }
-export {
-  done as setNotificationHandler,
-  done as setNotificationChannelAsync,
-  done as cancelAllScheduledNotificationsAsync,
-  done as clearLastNotificationResponse,
-};
+export { done as setNotificationHandler, done as setNotificationChannelAsync };

@@ -43,15 +43,28 @@ export async function startServerWithOneEpisode() {
     'sine=d=30',
     video,
   ]);
-  execFileSync(process.execPath, [PROGRAM, 'import-titles', titles], { env });
-  execFileSync(process.execPath, [PROGRAM, 'add-episode', video, '--title', '1', '--number', '1'], { env });
+  const admin = (...args: string[]) => execFileSync(process.execPath, [PROGRAM, ...args], { env });
+  const addEpisode = (number: number, ...options: string[]) =>
+    admin('add-episode', video, '--title', '1', '--number', String(number), ...options);
+  function importSchedule(releases: [episode: number, airsAt: string][]) {
+    const file = join(folder, 'schedule.csv');
+    writeFileSync(file, ['externalId,episode,airsAt', ...releases.map((cells) => `1,${cells}`)].join('\n'));
+    admin('import-schedule', file);
+  }
+  admin('import-titles', titles);
+  addEpisode(1);
   const child = spawn(process.execPath, [PROGRAM], { env });
-  const url = await new Promise((resolve) =>
+  const url = await new Promise<string>((resolve) =>
     child.stdout.on('data', (line) => resolve(/http\S+/.exec(String(line))?.[0])),
   );
   async function stop() {
     await new Promise((resolve) => child.once('exit', resolve).kill('SIGKILL'));
     rmSync(folder, { recursive: true, force: true });
   }
-  return { url, stop };
+  async function call(method: string, path: string, body?: object, token?: string) {
+    const headers = { 'content-type': 'application/json', authorization: `Bearer ${token}` };
+    const answer: any = await nodeFetch(`${url}/api${path}`, { method, headers, body: JSON.stringify(body) });
+    return answer.json();
+  }
+  return { url, stop, call, addEpisode, importSchedule };
 }
