@@ -36,8 +36,15 @@ async function requireRoomForFriend(trx: Trx, userId: string): Promise<void> {
   const { count } = await trx
     .selectFrom('friendships')
     .select((eb) => eb.fn.countAll<number>().as('count'))
-    .where((eb) => eb.or({ userA: userId, userB: userId }))
-    .where((eb) => eb.or({ state: 'accepted', requestedBy: userId }))
+    // Spelled out, so that the indexes skip the requests that others sent, which have no limit.
+    .where((eb) =>
+      eb.or(
+        [{ userA: userId }, { userB: userId }].flatMap((side) => [
+          eb.and({ ...side, state: 'accepted' }),
+          eb.and({ ...side, state: 'pending', requestedBy: userId }),
+        ]),
+      ),
+    )
     .executeTakeFirstOrThrow();
   if (count >= MAX_FRIENDS) {
     throw new RefusalError(

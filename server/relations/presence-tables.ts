@@ -35,6 +35,11 @@ export async function up(db: Db): Promise<void> {
       .on('friendships')
       .columns([own, 'state', 'createdAt', other])
       .execute();
+    await db.schema
+      .createIndex(`${own}SentRequests`)
+      .on('friendships')
+      .columns([own, 'state', 'requestedBy', 'createdAt', other])
+      .execute();
   }
   await db.schema
     .createIndex('blocksByTime')

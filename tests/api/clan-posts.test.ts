@@ -6,7 +6,6 @@ import { readAllPages } from '@/tests/support/members';
 import { useServer } from '@/tests/support/server';
 
 const server = useServer();
-const PATIENT = { timeout: 15_000 };
 const statusOf = async (mediaUrl: string) => (await fetch(server.url + mediaUrl)).status;
 const postPhoto = async (user: TestUser, clan: string, text = '') =>
   user.post(`${clan}/picture-posts`, pictureForm(await photoWithMetadata(), text));
@@ -29,7 +28,7 @@ test('members post and read a paged feed, live; outsiders do neither', async () 
     await ann.post(`${clan}/posts`, { text });
   }
   expect((await readAllPages(ben, `${clan}/posts`)).map(({ text }) => text)).toEqual(texts.toReversed());
-  await expect.poll(() => inside.received('clan:changed'), PATIENT).toHaveLength(25);
+  await expect.poll(() => inside.received('clan:changed')).toHaveLength(25);
   expect((await outsider.call('GET', `${clan}/posts`)).status).toBe(403);
   expect((await outsider.call('POST', `${clan}/posts`, { text: 'Hello' })).status).toBe(403);
   await expect(postPhoto(outsider, clan)).rejects.toThrow('403');
@@ -94,8 +93,8 @@ test('pictures go with a deleted account, and with a clan that empties', async (
   const [anns, bens] = [await postPhoto(ann, clan), await postPhoto(ben, clan)];
   await ann.delete('/me');
   expect((await owner.get(`${clan}/posts`)).items).toMatchObject([{ id: bens.id }]);
-  await expect.poll(() => statusOf(anns.mediaUrl), PATIENT).toBe(404);
+  await expect.poll(() => statusOf(anns.mediaUrl)).toBe(404);
   expect(await statusOf(bens.mediaUrl)).toBe(200);
   for (const user of [ben, owner]) await user.delete(`${clan}/membership`);
-  await expect.poll(() => statusOf(bens.mediaUrl), PATIENT).toBe(404);
+  await expect.poll(() => statusOf(bens.mediaUrl)).toBe(404);
 });

@@ -146,10 +146,8 @@ test('a clan passes to the longest-serving moderator, then member, on leaving an
     [first, last, 1],
   ] as const) {
     await leaver.delete('/me');
-    await expect
-      .poll(() => heir.get(clan), { timeout: 15_000 })
-      .toMatchObject({ ownerId: heir.id, role: 'owner', memberCount });
+    await expect.poll(() => heir.get(clan)).toMatchObject({ ownerId: heir.id, role: 'owner', memberCount });
   }
   await last.delete('/me');
-  await expect.poll(async () => (await owner.call('GET', clan)).status, { timeout: 15_000 }).toBe(404);
+  await expect.poll(async () => (await owner.call('GET', clan)).status).toBe(404);
 });
