@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { expect, test } from 'vitest';
 import { photoBy } from '@/tests/support/avatars';
 import { useBrowser } from '@/tests/support/browser';
+import { startChat } from '@/tests/support/chats';
 import { PASSWORD } from '@/tests/support/client';
 import { button, field } from '@/tests/support/entry';
 import { report, useServerWithPosts } from '@/tests/support/reportable-posts';
@@ -89,4 +90,26 @@ test('a slow server shows the saved library under a banner, which goes when it a
   await page.getByText(title.name).first().waitFor();
   answer();
   await banner.waitFor({ state: 'hidden' });
+});
+
+test('a report needs a reason, and its note is never lost without a question', async () => {
+  const { aki, ben, chatId } = await startChat(server);
+  const page = await open({ user: aki, path: `/chat/${chatId}` });
+  await button(page, 'Chat options').click();
+  await button(page, 'Report').click();
+  const note = field(page, 'Note (optional)');
+  await note.fill('x'.repeat(1001));
+  await button(page, 'Send report').click();
+  await page.getByText('Choose a reason.').waitFor();
+  await page.getByText('Use at most 1000 characters.').waitFor();
+  await button(page, 'Cancel').click();
+  await button(page, 'Keep').click();
+  expect(await note.inputValue()).toHaveLength(1001);
+
+  await note.fill('Sells things');
+  await page.getByRole('radio', { name: 'Spam' }).click();
+  await button(page, 'Send report').click();
+  const filed = server.db.selectFrom('reports').select(['reason', 'note']).where('targetId', '=', ben.id);
+  await expect.poll(() => filed.execute()).toEqual([{ reason: 'spam', note: 'Sells things' }]);
+  await note.waitFor({ state: 'hidden' });
 });
