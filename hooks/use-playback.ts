@@ -22,6 +22,9 @@ export interface Playback {
   /** False until the first frame at the resume position, so that none from 0:00 shows. */
   hasPicture: boolean;
   isBusy: boolean;
+  /** Both are false for a party's guest. */
+  canSeek: boolean;
+  canPause: boolean;
   choices: PlaybackChoices;
   surface: VideoSurfaceProps;
   elsewhereSec?: number;
@@ -116,6 +119,8 @@ export function usePlayback(request: PlayRequest): Playback {
     positionSec,
     hasPicture,
     isBusy: !isUnavailable && (phase === 'loading' || (phase === 'watching' && isBuffering)),
+    canSeek: true,
+    canPause: true,
     choices,
     elsewhereSec: progress.elsewhereSec,
     dismissElsewhere: progress.dismissElsewhere,

@@ -17,6 +17,13 @@ export interface Publication {
   episodes: { id: string; number: number }[];
 }
 
+/** A viewer's playback was past an episode's threshold at `at`. */
+export interface Completion {
+  userId: string;
+  episodeId: string;
+  at: number;
+}
+
 /** What one feature folder adds to the server, and the moments it wants to hear about. */
 export interface Feature {
   routes?(router: Router, context: ServerContext): void;
@@ -37,6 +44,8 @@ export interface Feature {
     trx: Trx,
     episode: { titleId: string; number: number; audio: Audio },
   ): Promise<number | undefined>;
+  /** Runs after each such progress write has been committed, so many times for one viewing. */
+  onEpisodeCompleted?(context: ServerContext, completion: Completion): Promise<void>;
   /** The kinds of members' content that this feature holds. */
   reportable?: Partial<Record<ContentType, Reportable>>;
   /** Runs after a block or an unfriending has been committed. */

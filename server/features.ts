@@ -9,6 +9,7 @@ import type { Feature } from './feature';
 import { folderImportFeature } from './folder-import/feature';
 import { mediaFeature } from './media/feature';
 import { libraryFeature } from './library/feature';
+import { partiesFeature } from './parties/feature';
 import { progressFeature } from './progress/feature';
 import { safetyFeature } from './safety/feature';
 import { relationsFeature } from './relations/feature';
@@ -33,6 +34,7 @@ export const FEATURES: Feature[] = [
   relationsFeature,
   statusesFeature,
   clansFeature,
+  partiesFeature,
   safetyFeature,
   reelsFeature,
   chatsFeature,

@@ -1,5 +1,6 @@
 import { nameRelease } from '@/rules/release-wording';
 import { defineBackgroundCheck } from './device/background-check';
+import { deliverPartyInvitations } from './party-invitations';
 import { pushGateway } from './push-gateway';
 import { redoReminders, wasJustReminded } from './reminders';
 import { collectAlerts } from './schedule-api';
@@ -24,4 +25,5 @@ export const startBackgroundAlertChecks = defineBackgroundCheck('episode-alerts'
   if (!account || !tokens) return;
   await deliverWaitingAlerts(account.id);
   await redoReminders(account.id);
+  await deliverPartyInvitations();
 });

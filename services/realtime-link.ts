@@ -18,6 +18,7 @@ export interface RealtimeLink {
   on<Payload>(event: ServerEvent<Payload>, listener: (payload: Payload) => void): () => void;
   /** Fires on every connection. Events sent while away are gone, so catch up here. */
   onConnect(listener: () => void): () => void;
+  onDisconnect(listener: () => void): () => void;
   /** Never buffers: a write that must arrive goes through the outbox. */
   send<E extends ClientEvent>(event: E, payload: z.input<E['payload']>): Promise<EventReply<E>>;
 }
@@ -31,6 +32,7 @@ export function createRealtimeLink(socket: EventSocket): RealtimeLink {
     isConnected: () => socket.connected,
     on: (event, listener) => listen(event.name, listener),
     onConnect: (listener) => listen('connect', listener),
+    onDisconnect: (listener) => listen('disconnect', listener),
     async send(event, payload) {
       if (!socket.connected) throw new UnreachableError();
       const answer = await socket

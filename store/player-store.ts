@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import type { Party } from '@/types/parties';
 
 export interface PlayRequest {
   /** Differs for every request, so that asking for the open episode again is noticed. */
@@ -8,6 +9,8 @@ export interface PlayRequest {
   startSec?: number;
   /** Opened at a reel's or a shared clip's time: nothing is saved until 30 s have played. */
   isGlimpse?: boolean;
+  /** Given, the party says where the episode is and whether it plays. */
+  party?: Party;
 }
 
 interface PlayerState {
@@ -27,9 +30,17 @@ export function openPlayer(episodeId: string, start: Pick<PlayRequest, 'startSec
   });
 }
 
-/** Moves on to another episode at the player's present size. */
-export function switchEpisode(episodeId: string): void {
-  usePlayerState.setState({ request: { serial: ++lastSerial, episodeId } });
+export function openPartyPlayer(party: Party): void {
+  const { episodeId, positionSec: startSec } = party;
+  usePlayerState.setState(({ request }) => ({
+    isMini: false,
+    request: request?.party?.id === party.id ? request : { serial: ++lastSerial, episodeId, startSec, party },
+  }));
+}
+
+/** Moves on to another episode, or out of a party, at the player's present size. */
+export function switchEpisode(episodeId: string, startSec?: number): void {
+  usePlayerState.setState({ request: { serial: ++lastSerial, episodeId, startSec } });
 }
 
 export function shrinkPlayer(): void {

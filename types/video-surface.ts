@@ -22,6 +22,8 @@ export interface VideoSurfaceProps extends VideoEvents {
   renewedUrl?: string;
   isPaused: boolean;
   isMuted: boolean;
+  /** The speed, which a watch party nudges to stay in step. Left out, it is 1. */
+  rate?: number;
   /** For system picture-in-picture, where the app cannot draw cues itself. */
   subtitleLang?: string;
 }

@@ -38,9 +38,10 @@ export default function ChoiceButtons({ playback, onOpen }: ChoiceButtonsProps):
       {opener('subtitles-outline', 'Subtitles', track?.label ?? 'Off')}
       {opener('tune', 'Quality', qualityName(stream.quality))}
       {button(isMuted ? 'volume-off' : 'volume-high', muteLabel, muteLabel, playback.toggleMuted)}
-      {button('fast-forward', `Skip ${OPENING_SEC} s`, `Skip ${OPENING_SEC} seconds`, () =>
-        playback.seekTo(playback.positionSec + OPENING_SEC),
-      )}
+      {playback.canSeek &&
+        button('fast-forward', `Skip ${OPENING_SEC} s`, `Skip ${OPENING_SEC} seconds`, () =>
+          playback.seekTo(playback.positionSec + OPENING_SEC),
+        )}
       {playback.episode?.next && button('skip-next', 'Next', 'Next episode', playback.playNext)}
     </View>
   );

@@ -1,13 +1,7 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { PALETTES } from '@/constants/palette';
-import { PaletteContext } from '@/hooks/use-palette';
 import { usePlayback } from '@/hooks/use-playback';
 import type { PlayRequest } from '@/store/player-store';
-import FullOverlay from './FullOverlay';
-import MiniStrip from './MiniStrip';
-import PlayerFrame from './PlayerFrame';
-import VideoSurface from './VideoSurface';
+import PlayerView from './PlayerView';
 
 interface EpisodePlayerProps {
   request: PlayRequest;
@@ -15,31 +9,5 @@ interface EpisodePlayerProps {
 }
 
 export default function EpisodePlayer({ request, isMini }: EpisodePlayerProps): ReactNode {
-  const playback = usePlayback(request);
-  const picture = (
-    <>
-      <View style={[styles.fill, !playback.hasPicture && styles.unseen]}>
-        <VideoSurface {...playback.surface} />
-      </View>
-      {playback.isBusy && isMini && (
-        <ActivityIndicator color={PALETTES.dark.text} aria-label="Loading" style={StyleSheet.absoluteFill} />
-      )}
-    </>
-  );
-  return (
-    <PlayerFrame isMini={isMini} picture={picture}>
-      {isMini ? (
-        <MiniStrip playback={playback} />
-      ) : (
-        <PaletteContext value={PALETTES.dark}>
-          <FullOverlay playback={playback} />
-        </PaletteContext>
-      )}
-    </PlayerFrame>
-  );
+  return <PlayerView playback={usePlayback(request)} isMini={isMini} />;
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  unseen: { opacity: 0 },
-});

@@ -18,9 +18,10 @@ import Transport from './Transport';
 
 interface FullOverlayProps {
   playback: Playback;
+  renderStrip?(areControlsShown: boolean): ReactNode;
 }
 
-export default function FullOverlay({ playback }: FullOverlayProps): ReactNode {
+export default function FullOverlay({ playback, renderStrip }: FullOverlayProps): ReactNode {
   const { episode, phase, positionSec, choices } = playback;
   const { top, right, bottom, left } = useSafeAreaInsets();
   const [menu, setMenu] = useState<ChoiceMenu>();
@@ -48,6 +49,7 @@ export default function FullOverlay({ playback }: FullOverlayProps): ReactNode {
       )}
       <View style={[styles.layer, { top, right, bottom, left }]} onTouchStart={wake}>
         {areShown && <PlayerHeading episode={episode} />}
+        {renderStrip?.(areShown)}
         <PlaybackNotes
           playback={playback}
           areControlsShown={areShown}
@@ -59,6 +61,7 @@ export default function FullOverlay({ playback }: FullOverlayProps): ReactNode {
             <Timeline
               positionSec={scrubSec ?? positionSec}
               durationSec={episode.durationSec}
+              disabled={!playback.canSeek}
               onScrub={setScrubSec}
               onSeek={playback.seekTo}
             />

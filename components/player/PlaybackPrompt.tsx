@@ -41,7 +41,9 @@ export default function PlaybackPrompt({ playback }: PlaybackPromptProps): React
             onPress={() => playFrom(positionSec)}
           />
         )}
-        <Button kind="tonal" icon="replay" label="Start over" onPress={() => playFrom(0)} />
+        {playback.canSeek && (
+          <Button kind="tonal" icon="replay" label="Start over" onPress={() => playFrom(0)} />
+        )}
       </View>
     </View>
   );

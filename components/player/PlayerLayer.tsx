@@ -2,6 +2,7 @@ import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { Platform } from 'react-native';
+import PartyPlayer from '@/components/parties/PartyPlayer';
 import { useFullPlayer } from '@/hooks/use-full-player';
 import { closePlayer, usePlayerState } from '@/store/player-store';
 import EpisodePlayer from './EpisodePlayer';
@@ -19,7 +20,11 @@ export default function PlayerLayer(): ReactNode {
     <>
       {isFull && <StatusBar hidden />}
       {isFull && Platform.OS === 'android' && <NavigationBar hidden />}
-      <EpisodePlayer key={request.serial} request={request} isMini={isMini} />
+      {request.party ? (
+        <PartyPlayer key={request.serial} request={request} party={request.party} isMini={isMini} />
+      ) : (
+        <EpisodePlayer key={request.serial} request={request} isMini={isMini} />
+      )}
     </>
   );
 }

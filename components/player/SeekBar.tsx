@@ -9,6 +9,7 @@ export default function SeekBar({
   positionSec,
   durationSec,
   spokenValue,
+  disabled,
   onScrub,
   onSeek,
 }: SeekBarProps): ReactNode {
@@ -18,6 +19,7 @@ export default function SeekBar({
     <Slider
       aria-label="Position"
       aria-valuetext={spokenValue}
+      disabled={disabled}
       value={Math.floor(positionSec)}
       maximumValue={durationSec}
       step={1}

@@ -8,6 +8,7 @@ export default function SeekBar({
   positionSec,
   durationSec,
   spokenValue,
+  disabled,
   onScrub,
   onSeek,
 }: SeekBarProps): ReactNode {
@@ -28,6 +29,7 @@ export default function SeekBar({
       type="range"
       aria-label="Position"
       aria-valuetext={spokenValue}
+      disabled={disabled}
       max={durationSec}
       value={Math.floor(positionSec)}
       onChange={({ target, nativeEvent }) => nativeEvent.type === 'input' && onScrub(target.valueAsNumber)}

@@ -8,12 +8,19 @@ import SeekBar from './SeekBar';
 interface TimelineProps {
   positionSec: number;
   durationSec: number;
+  disabled: boolean;
   /** Where the thumb is held, or nothing once it is let go. */
   onScrub(positionSec: number | undefined): void;
   onSeek(positionSec: number): void;
 }
 
-export default function Timeline({ positionSec, durationSec, onScrub, onSeek }: TimelineProps): ReactNode {
+export default function Timeline({
+  positionSec,
+  durationSec,
+  disabled,
+  onScrub,
+  onSeek,
+}: TimelineProps): ReactNode {
   return (
     <View style={styles.row}>
       <Label style={styles.time}>{formatPosition(positionSec)}</Label>
@@ -21,6 +28,7 @@ export default function Timeline({ positionSec, durationSec, onScrub, onSeek }: 
         positionSec={positionSec}
         durationSec={durationSec}
         spokenValue={`${formatPosition(positionSec)} of ${formatPosition(durationSec)}`}
+        disabled={disabled}
         onScrub={onScrub}
         onSeek={(toSec) => {
           onSeek(toSec);

@@ -12,13 +12,14 @@ interface TransportProps {
 
 export default function Transport({ playback }: TransportProps): ReactNode {
   const palette = usePalette();
-  const { positionSec, seekTo, surface } = playback;
+  const { positionSec, seekTo, surface, canSeek, canPause } = playback;
   return (
     <View style={styles.row}>
       <IconButton
         icon="rewind-10"
         size={36}
         label={`Back ${SKIP_SEC} seconds`}
+        disabled={!canSeek}
         onPress={() => seekTo(positionSec - SKIP_SEC)}
       />
       <View>
@@ -26,6 +27,7 @@ export default function Transport({ playback }: TransportProps): ReactNode {
           icon={surface.isPaused ? 'play' : 'pause'}
           size={40}
           label={surface.isPaused ? 'Play' : 'Pause'}
+          disabled={!canPause}
           onPress={playback.togglePaused}
           style={[styles.main, { backgroundColor: palette.filled }]}
         />
@@ -42,6 +44,7 @@ export default function Transport({ playback }: TransportProps): ReactNode {
         icon="fast-forward-10"
         size={36}
         label={`Forward ${SKIP_SEC} seconds`}
+        disabled={!canSeek}
         onPress={() => seekTo(positionSec + SKIP_SEC)}
       />
     </View>

@@ -4,15 +4,19 @@ import { StyleSheet } from 'react-native';
 import type { VideoSurfaceProps } from '@/types/video-surface';
 
 const ARRIVED_WITHIN_SEC = 1.5;
+/** The player's events about our own play and pause arrive within this time. */
+const OBEYS_WITHIN_MS = 500;
 
 export default function VideoSurface(props: VideoSurfaceProps): ReactNode {
-  const { load, seek, isPaused, isMuted, subtitleLang } = props;
+  const { load, seek, isPaused, isMuted, subtitleLang, rate = 1 } = props;
   const player = useVideoPlayer(null, (created) => {
     created.timeUpdateEventInterval = 0.25;
+    created.preservesPitch = true;
   });
   const [isFloating, setFloating] = useState(false);
   // Until the player gets to where it was sent, its clock shows the old position or zero.
   const trip = useRef<{ toSec: number; stage: 'replacing' | 'landing' | 'seeking' }>(undefined);
+  const order = useRef({ isPaused, at: 0 });
 
   const readClock = useEffectEvent(() => {
     const pending = trip.current;
@@ -34,6 +38,7 @@ export default function VideoSurface(props: VideoSurfaceProps): ReactNode {
     readClock();
   });
   const onPlaying = useEffectEvent((isPlaying: boolean) => {
+    if (isPlaying !== order.current.isPaused || Date.now() - order.current.at < OBEYS_WITHIN_MS) return;
     // Waiting for data also counts as not playing, but is no pause.
     if (!trip.current && player.status === 'readyToPlay') props.onPausedChange(!isPlaying);
   });
@@ -74,9 +79,20 @@ export default function VideoSurface(props: VideoSurfaceProps): ReactNode {
     if (!seek) return;
     trip.current = { toSec: seek.toSec, stage: 'seeking' };
     player.currentTime = seek.toSec;
+    // Picture-in-picture's button may have started a video that its party keeps paused.
+    if (order.current.isPaused) player.pause();
   }, [player, seek]);
 
-  useEffect(() => (isPaused ? player.pause() : player.play()), [player, isPaused]);
+  useEffect(() => {
+    order.current = { isPaused, at: Date.now() };
+    if (isPaused) player.pause();
+    else player.play();
+  }, [player, isPaused]);
+
+  useEffect(() => {
+    // On iOS, setting a speed also starts the video.
+    if (!isPaused && player.playbackRate !== rate) player.playbackRate = rate;
+  }, [player, rate, isPaused]);
 
   useEffect(() => {
     player.muted = isMuted;

@@ -55,9 +55,10 @@ function setFloatAction(action: (() => void) | null): void {
 }
 
 export default function VideoSurface(props: VideoSurfaceProps): ReactNode {
-  const { load, seek, isPaused, isMuted } = props;
+  const { load, seek, isPaused, isMuted, rate = 1 } = props;
   const element = useRef<HTMLVideoElement>(null);
   const hasLanded = useRef(false);
+  const wasToldToPause = useRef(isPaused);
 
   const renew = useEffectEvent((url: string) =>
     load && props.renewedUrl ? withRenewedGrant(url, load.url, props.renewedUrl) : url,
@@ -77,14 +78,23 @@ export default function VideoSurface(props: VideoSurfaceProps): ReactNode {
   }, [load]);
 
   useEffect(() => {
-    if (seek && element.current) element.current.currentTime = seek.toSec;
+    if (!seek || !element.current) return;
+    element.current.currentTime = seek.toSec;
+    // A media key may have started a video that its party keeps paused.
+    if (wasToldToPause.current) element.current.pause();
   }, [seek]);
 
   useEffect(() => {
+    wasToldToPause.current = isPaused;
     if (isPaused) element.current?.pause();
     // A page opened from a link may not play sound until it is tapped.
     else element.current?.play().catch((error: Error) => error.name === 'NotAllowedError' && onBlocked());
   }, [isPaused]);
+
+  useEffect(() => {
+    // A new source starts at the default speed.
+    if (element.current) element.current.playbackRate = element.current.defaultPlaybackRate = rate;
+  }, [rate]);
 
   useEffect(() => {
     // Fetched while the episode and the position are; a failure shows when the stream is attached.
@@ -103,7 +113,8 @@ export default function VideoSurface(props: VideoSurfaceProps): ReactNode {
   }
 
   function readPaused(): void {
-    if (hasLanded.current && element.current) props.onPausedChange(element.current.paused);
+    const paused = element.current?.paused;
+    if (hasLanded.current && paused === !wasToldToPause.current) props.onPausedChange(paused);
   }
 
   return (

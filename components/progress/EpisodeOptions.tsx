@@ -1,5 +1,7 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import OptionSheet from '@/components/ui/OptionSheet';
+import { useTitleDetail } from '@/hooks/use-catalogue';
 import { useMarkEpisode } from '@/hooks/use-progress';
 import { openPlayer } from '@/store/player-store';
 import type { EpisodeSummary } from '@/types/titles';
@@ -12,6 +14,7 @@ interface EpisodeOptionsProps {
 
 export default function EpisodeOptions({ episode, onShare, onClose }: EpisodeOptionsProps): ReactNode {
   const mark = useMarkEpisode(episode.id);
+  const episodeName = `${useTitleDetail(episode.titleId).data?.name ?? ''} E${episode.number}`.trim();
   return (
     <OptionSheet
       title={`Episode ${episode.number}`}
@@ -19,6 +22,12 @@ export default function EpisodeOptions({ episode, onShare, onClose }: EpisodeOpt
       options={[
         { icon: 'restart', label: 'Start over', onPress: () => openPlayer(episode.id, { startSec: 0 }) },
         { icon: 'share-variant-outline', label: 'Share to a chat', onPress: onShare },
+        {
+          icon: 'popcorn',
+          label: 'Watch with a friend',
+          onPress: () =>
+            router.push({ pathname: '/parties/new', params: { episodeId: episode.id, episodeName } }),
+        },
         { icon: 'check', label: 'Mark watched', onPress: () => mark({ watched: true }) },
         {
           icon: 'check-all',

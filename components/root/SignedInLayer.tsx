@@ -5,6 +5,7 @@ import { useAlertDelivery } from '@/hooks/use-alert-delivery';
 import { useChatSync } from '@/hooks/use-chat-sync';
 import { useCommunitySync } from '@/hooks/use-community-sync';
 import { useDownloadRunner } from '@/hooks/use-downloads';
+import { usePartyNews } from '@/hooks/use-parties';
 import { useProgressSync } from '@/hooks/use-progress-sync';
 import { useReelSync } from '@/hooks/use-reel-sync';
 
@@ -16,6 +17,7 @@ export default function SignedInLayer(): ReactNode {
   useDownloadRunner();
   useProgressSync();
   useReelSync();
+  usePartyNews();
   useAlertDelivery();
   return <PlayerLayer />;
 }

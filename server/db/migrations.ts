@@ -7,6 +7,7 @@ import * as jobs from '@/server/jobs/tables';
 import * as libraryChoiceStamps from '@/server/library/choice-stamps';
 import * as library from '@/server/library/tables';
 import * as media from '@/server/media/tables';
+import * as parties from '@/server/parties/tables';
 import * as progress from '@/server/progress/tables';
 import * as reels from '@/server/reels/tables';
 import * as presence from '@/server/relations/presence-tables';
@@ -34,4 +35,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '070-reels': reels,
   '050-safety': safety,
   '110-library-choice-stamps': libraryChoiceStamps,
+  '080-parties': parties,
 };

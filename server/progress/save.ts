@@ -22,6 +22,11 @@ import { rewardCompletions } from './rewards';
 /** Players overshoot the stated length a little. Further than this is a mistake, and must not complete. */
 const OVERSHOOT_SEC = 60;
 
+export function refusalPastEnd(positionSec: number, durationSec: number): RefusalError | undefined {
+  if (positionSec <= durationSec + OVERSHOOT_SEC) return undefined;
+  return new RefusalError('invalid', `This episode ends at ${formatPosition(durationSec)}.`, 'positionSec');
+}
+
 /** A future stamp is lowered to now, or it would block every other device until then. */
 export function boundedStamp(context: ServerContext, stamp: string): string {
   return toInstant(Math.max(0, Math.min(Date.parse(stamp), context.now())));
@@ -50,13 +55,8 @@ export async function savePosition(
     const before = await loadPlace(context, trx, caller.id, episodeId);
     if (!before) return undefined;
     const { durationSec } = before.progress;
-    if (write.positionSec > durationSec + OVERSHOOT_SEC) {
-      return new RefusalError(
-        'invalid',
-        `This episode ends at ${formatPosition(durationSec)}.`,
-        'positionSec',
-      );
-    }
+    const pastEnd = refusalPastEnd(write.positionSec, durationSec);
+    if (pastEnd) return pastEnd;
     const progress = applyWrite(before.progress, write);
     const completions = completionsOf(write, durationSec);
     const { xpDate, accountChanged } = await rewardCompletions(
@@ -79,6 +79,11 @@ export async function savePosition(
   context.realtime.toUsers(caller.id, progressChanged, progress);
   if (moved) context.realtime.toUsers(caller.id, libraryChanged, { titleId: progress.titleId });
   if (accountChanged) await announceAccount(context, caller.id);
+  const completedAt = completionsOf(write, progress.durationSec).sort().pop();
+  if (completedAt !== undefined) {
+    const completion = { userId: caller.id, episodeId, at: Date.parse(completedAt) };
+    for (const feature of context.features) await feature.onEpisodeCompleted?.(context, completion);
+  }
   return progress;
 }
 

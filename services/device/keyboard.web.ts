@@ -2,6 +2,7 @@
 export function listenForKeys(handle: (key: string) => boolean): () => void {
   function onKeyDown(event: KeyboardEvent): void {
     if (event.ctrlKey || event.metaKey || event.altKey) return;
+    if (event.target instanceof Element && event.target.matches('textarea, input:not([type=range])')) return;
     // Space belongs to a button of the player that has the focus.
     const isOnButton = event.target instanceof Element && event.target.closest('[aria-modal] button');
     if (event.key === ' ' && isOnButton) return;

@@ -33,3 +33,10 @@ jest.mock('../../../node_modules/react-native-track-player/lib/module/NativeTrac
   __esModule: true,
   default: require('./native-audio').nativeTrackPlayer,
 }));
+// On Android the date picker demands its four native dialogs at import.
+for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${dialog}`, () => ({
+    open: async () => ({ action: 'dismissedAction' }),
+    dismiss: async () => true,
+  }));
+}
