@@ -5,22 +5,21 @@ export type Taste = Map<string, number>;
 
 const SIGNAL_WEIGHTS = { chosen: 1, watching: 1.5, completed: 2, liked: 0.5 };
 
-/** Something that the viewer did, `times` over, with a genre or with titles of these genres. */
+/** Something that the viewer did with a genre or with a title of these genres. */
 export interface TasteSignal {
   kind: keyof typeof SIGNAL_WEIGHTS;
   genres: string[];
-  times: number;
 }
 
 /** Two spellings of a genre, such as Sci-Fi and SciFi, share one weight, and both are keys. */
 export function tasteFrom(signals: TasteSignal[]): Taste {
   const keyOfGenre = new Map<string, string>();
   const totals = new Map<string, number>();
-  for (const { kind, genres, times } of signals) {
+  for (const { kind, genres } of signals) {
     for (const genre of genres) if (!keyOfGenre.has(genre)) keyOfGenre.set(genre, searchKey(genre));
     const keys = new Set(genres.map((genre) => keyOfGenre.get(genre)!));
     // A title's say is shared among its genres, so that one with many does not drown the rest.
-    const share = (SIGNAL_WEIGHTS[kind] * times) / keys.size;
+    const share = SIGNAL_WEIGHTS[kind] / keys.size;
     for (const key of keys) totals.set(key, (totals.get(key) ?? 0) + share);
   }
   const strongest = Math.max(...totals.values());

@@ -5,6 +5,7 @@ import type { CommandRunner } from './cli/command-runner';
 import type { ServerContext } from './context';
 import type { Trx } from './db/schema';
 import type { Router } from './http/router';
+import type { PictureOptions } from './imports/copy-pictures';
 import type { SourceRecord } from './imports/read-records';
 import type { AnyJob } from './jobs/job';
 import type { SocketRouter } from './realtime/socket-router';
@@ -38,6 +39,12 @@ export interface Feature {
   onEpisodesRemoved?(context: ServerContext, episodeIds: string[]): Promise<void>;
   /** Runs inside an import's transaction, once its titles are saved. May return a line for the summary. */
   onTitlesImported?(context: ServerContext, trx: Trx, records: SourceRecord[]): Promise<string | void>;
+  /** Runs once an import has committed, for work too slow to hold a transaction. Returns summary lines. */
+  afterTitlesImported?(
+    context: ServerContext,
+    records: SourceRecord[],
+    options: PictureOptions,
+  ): Promise<string[]>;
   /** When media added with no time of its own should come out, if this feature knows. */
   releaseTimeOf?(
     context: ServerContext,

@@ -3,6 +3,7 @@ import { backupFeature } from './backup/feature';
 import { catalogueFeature } from './catalogue/feature';
 import { chatsFeature } from './chats/feature';
 import { clansFeature } from './clans/feature';
+import { charactersFeature } from './characters/feature';
 import { downloadsFeature } from './downloads/feature';
 import { demoFeature } from './demo/feature';
 import type { Feature } from './feature';
@@ -14,9 +15,12 @@ import { progressFeature } from './progress/feature';
 import { safetyFeature } from './safety/feature';
 import { relationsFeature } from './relations/feature';
 import { reelsFeature } from './reels/feature';
+import { newsFeature } from './news/feature';
+import { recommendationsFeature } from './recommendations/feature';
 import { scheduleFeature } from './schedule/feature';
 import { statusesFeature } from './statuses/feature';
 import { storageFeature } from './storage/feature';
+import { trailersFeature } from './trailers/feature';
 
 // prettier-ignore
 export const FEATURES: Feature[] = [
@@ -35,6 +39,10 @@ export const FEATURES: Feature[] = [
   statusesFeature,
   clansFeature,
   partiesFeature,
+  recommendationsFeature,
+  newsFeature,
+  charactersFeature,
+  trailersFeature,
   safetyFeature,
   reelsFeature,
   chatsFeature,

@@ -9,10 +9,16 @@ export const externalIdSchema = z.int32('Use a whole number, up to 2147483647.')
 export const titleDetailSchema = titleSummarySchema.extend({
   altNames: z.array(z.string()),
   synopsis: z.string(),
+  /** Our own MP4, or a link to another site: see `isOwnTrailer`. */
   trailerUrl: z.string().nullable(),
   episodes: z.array(episodeSummarySchema),
 });
 export type TitleDetail = z.infer<typeof titleDetailSchema>;
+
+/** An imported link must name its site, and our media URLs never do. */
+export function isOwnTrailer(url: string): boolean {
+  return url.startsWith('/');
+}
 
 /** What an import or a staff edit may set. A field left out keeps its value, and null clears it. */
 export const titleFieldsSchema = z

@@ -21,6 +21,11 @@ export default function StaffRows(): ReactNode {
         title="Slots and releases"
         onPress={() => router.push('/staff/schedule')}
       />
+      <MenuRow
+        icon="newspaper-variant-outline"
+        title="Manage news"
+        onPress={() => router.push('/staff/news')}
+      />
     </>
   );
 }

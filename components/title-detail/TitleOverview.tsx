@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import TitleActions from '@/components/progress/TitleActions';
 import NextEpisodeNote from '@/components/schedule/NextEpisodeNote';
-import Button from '@/components/ui/Button';
 import Label from '@/components/ui/Label';
 import SectionHeading from '@/components/ui/SectionHeading';
 import { GUTTER, SPACE } from '@/constants/metrics';
-import { showError } from '@/hooks/notices';
 import type { TitleDetail } from '@/types/catalogue';
 import FactsStrip from './FactsStrip';
 import Synopsis from './Synopsis';
 import TitleHero from './TitleHero';
+import TrailerButton from './TrailerButton';
 
 interface TitleOverviewProps {
   title: TitleDetail;
@@ -36,14 +35,7 @@ export default function TitleOverview({ title }: TitleOverviewProps): ReactNode 
         <NextEpisodeNote titleId={title.id} />
         <TitleActions title={title} />
         {synopsis ? <Synopsis text={synopsis} /> : null}
-        {trailerUrl ? (
-          <Button
-            kind="tonal"
-            icon="open-in-new"
-            label="Watch the trailer"
-            onPress={() => void Linking.openURL(trailerUrl).catch(showError)}
-          />
-        ) : null}
+        {trailerUrl ? <TrailerButton titleId={title.id} url={trailerUrl} /> : null}
       </View>
       <SectionHeading title="Episodes" />
     </>

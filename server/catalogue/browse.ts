@@ -1,6 +1,6 @@
 import { searchKey } from '@/rules/search-text';
 import type { ServerContext } from '@/server/context';
-import { readCursor } from '@/server/db/paging';
+import { pageOfIds } from '@/server/db/paging';
 import type { Db } from '@/server/db/schema';
 import type { catalogueEndpoints, TitleDetail } from '@/types/catalogue';
 import type { Paged } from '@/types/common';
@@ -49,18 +49,18 @@ async function matchingIds(context: ServerContext, { q, genre, externalId }: Tit
   return ids.filter((id) => id === title?.id);
 }
 
+export async function pageOfTitles(
+  context: ServerContext,
+  ids: string[],
+  cursor: string | undefined,
+): Promise<Paged<TitleSummary>> {
+  const { items, nextCursor } = pageOfIds(ids, PAGE_SIZE, cursor);
+  const summaries = await loadTitleSummaries(context, items);
+  return { items: items.flatMap((id) => summaries.get(id) ?? []), nextCursor };
+}
+
 export async function listTitles(context: ServerContext, query: TitleQuery): Promise<Paged<TitleSummary>> {
-  const [offset = 0, lastId = ''] = readCursor(query.cursor) ?? [];
-  const ids = await matchingIds(context, query);
-  // Follows the last title shown, which may have moved if the catalogue changed between pages.
-  const start = ids.indexOf(lastId) + 1 || Math.max(offset, 0);
-  const end = start + PAGE_SIZE;
-  const page = ids.slice(start, end);
-  const summaries = await loadTitleSummaries(context, page);
-  return {
-    items: page.flatMap((id) => summaries.get(id) ?? []),
-    nextCursor: end < ids.length ? `${end}~${page.at(-1)}` : undefined,
-  };
+  return pageOfTitles(context, await matchingIds(context, query), query.cursor);
 }
 
 export async function listGenres(context: ServerContext): Promise<string[]> {
@@ -84,7 +84,7 @@ export async function loadTitleDetail(context: ServerContext, id: string): Promi
     ...toTitleSummary(context, row),
     altNames: JSON.parse(row.altNames),
     synopsis: row.synopsis,
-    trailerUrl: row.trailerUrl,
+    trailerUrl: row.trailerKey ? context.media.urlOf(row.trailerKey) : row.trailerUrl,
     episodes: episodes.map(toEpisodeSummary),
   };
 }

@@ -18,6 +18,8 @@ export interface TitlesTable {
   episodeCount: number | null;
   hasDub: Generated<Flag>;
   trailerUrl: string | null;
+  /** A trailer in our own media, which is offered in place of the link. */
+  trailerKey: string | null;
   /** 1 is Monday. */
   airingDay: number | null;
   /** HH:MM in `timezone`, up to 29:59 as broadcasters write it. */

@@ -1,10 +1,10 @@
-import { compile } from 'html-to-text';
 import { z } from 'zod';
 import { searchKey } from '@/rules/search-text';
 import { anilistTitleValues, isAnilistMedia } from '@/server/imports/anilist';
 import { toBoolean, toClockTime, toList, toNumber, toWeekday } from '@/server/imports/cells';
 import { parseRecords } from '@/server/imports/parse-records';
 import type { SourceRecord } from '@/server/imports/read-records';
+import { toOneLine, toPlainText } from '@/server/imports/text-cells';
 import { externalIdSchema, titleFieldsSchema } from '@/types/catalogue';
 import type { IncomingTitle } from './save-titles';
 
@@ -14,22 +14,6 @@ export interface TitleRecord extends IncomingTitle {
   coverUrl?: string | null;
 }
 
-const htmlToText = compile({
-  wordwrap: false,
-  preserveNewlines: true,
-  selectors: [
-    { selector: 'a', options: { ignoreHref: true } },
-    { selector: 'img', format: 'skip' },
-  ],
-});
-const toPlainText = (value: unknown): unknown =>
-  typeof value === 'string' && /[<&]/.test(value)
-    ? htmlToText(value).replace(/\s*\n\s*\n\s*/g, '\n\n')
-    : value;
-const toOneLine = (value: unknown): unknown =>
-  typeof value === 'number' || typeof value === 'string'
-    ? String(value).replace(/[\t\r\n\u00a0 ]+/g, ' ')
-    : value;
 const toLowerCase = (value: unknown): unknown => (typeof value === 'string' ? value.toLowerCase() : value);
 
 /** Checking a zone is slow, and a file names the same few again and again. */

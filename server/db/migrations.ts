@@ -3,11 +3,13 @@ import * as accounts from '@/server/accounts/tables';
 import * as catalogue from '@/server/catalogue/tables';
 import * as chats from '@/server/chats/tables';
 import * as clans from '@/server/clans/tables';
+import * as characters from '@/server/characters/tables';
 import * as jobs from '@/server/jobs/tables';
 import * as libraryChoiceStamps from '@/server/library/choice-stamps';
 import * as library from '@/server/library/tables';
 import * as media from '@/server/media/tables';
 import * as parties from '@/server/parties/tables';
+import * as news from '@/server/news/tables';
 import * as progress from '@/server/progress/tables';
 import * as reels from '@/server/reels/tables';
 import * as presence from '@/server/relations/presence-tables';
@@ -15,6 +17,7 @@ import * as relations from '@/server/relations/tables';
 import * as safety from '@/server/safety/tables';
 import * as schedule from '@/server/schedule/tables';
 import * as statuses from '@/server/statuses/tables';
+import * as trailers from '@/server/trailers/tables';
 import * as serverFacts from './server-facts';
 
 /** Applied in the order of their names. A released migration never changes: add another. */
@@ -36,4 +39,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '050-safety': safety,
   '110-library-choice-stamps': libraryChoiceStamps,
   '080-parties': parties,
+  '060-news': news,
+  '061-characters': characters,
+  '062-trailers': trailers,
 };

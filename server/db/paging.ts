@@ -41,3 +41,13 @@ export function toPage<Row, Item>(
   const last = rows.length > size ? rows[size - 1] : undefined;
   return { items: rows.slice(0, size).map(toItem), nextCursor: last && cursorOf(last).join('~') };
 }
+
+/** One page of a list that was ranked in memory. */
+export function pageOfIds(ids: readonly string[], size: number, cursor: string | undefined): Paged<string> {
+  const [offset = 0, lastId = ''] = readCursor(cursor) ?? [];
+  // Follows the last id shown, which may have moved if the list changed between pages.
+  const start = (lastId && ids.indexOf(lastId) + 1) || Math.max(offset, 0);
+  const end = start + size;
+  const items = ids.slice(start, end);
+  return { items, nextCursor: end < ids.length ? `${end}~${items.at(-1)}` : undefined };
+}

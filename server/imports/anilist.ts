@@ -12,7 +12,8 @@ const TRAILER_LINKS: Values = {
   dailymotion: 'https://www.dailymotion.com/video/',
 };
 
-const fieldsOf = (value: unknown): Values => (typeof value === 'object' && value ? (value as Values) : {});
+export const fieldsOf = (value: unknown): Values =>
+  typeof value === 'object' && value ? (value as Values) : {};
 
 export function isAnilistMedia(values: Values): boolean {
   return (

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { RefusalError } from '@/types/refusal';
+import { isAnilistMedia } from './anilist';
 import { columnKey } from './cells';
 import type { SourceRecord } from './read-records';
 
@@ -41,4 +42,10 @@ export function parseRecords<Schema extends z.ZodObject>(
   const hidden = problems.splice(MAX_PROBLEMS_SHOWN).length;
   if (hidden > 0) problems.push(`…and ${hidden} more.`);
   throw new RefusalError('invalid', `Nothing was imported.\n${problems.join('\n')}`);
+}
+
+/** Named in a summary, because a misspelt column would otherwise be lost without a word. */
+export function unknownColumns(records: SourceRecord[], columns: string[]): string[] {
+  const names = new Set(records.flatMap(({ values }) => (isAnilistMedia(values) ? [] : Object.keys(values))));
+  return [...names].filter((name) => !columns.map(columnKey).includes(columnKey(name)));
 }

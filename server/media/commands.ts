@@ -11,14 +11,14 @@ import { publishEpisodes, removeByNumber, type PublishOutcome } from './publish'
 
 const PRESETS = ['ultrafast', 'superfast', 'veryfast', 'faster', 'fast', 'medium', 'slow'] as const;
 
-const episodeOptions = z.object({
+export const titleOptions = z.object({
   title: z
     .string()
     .regex(/^-?\d{1,10}$/, "Use the title's externalId, a whole number.")
     .transform(Number)
     .pipe(z.int32()),
-  number: episodeNumberText,
 });
+const episodeOptions = titleOptions.extend({ number: episodeNumberText });
 const addOptions = episodeOptions.extend({
   audio: audioSchema,
   name: z.string().optional(),
@@ -34,7 +34,7 @@ const addOptions = episodeOptions.extend({
   preset: z.enum(PRESETS).optional(),
 });
 
-function readOptions<Schema extends z.ZodType>(schema: Schema, given: unknown): z.output<Schema> {
+export function readOptions<Schema extends z.ZodType>(schema: Schema, given: unknown): z.output<Schema> {
   const parsed = schema.safeParse(given);
   if (parsed.success) return parsed.data;
   const [issue] = parsed.error.issues;
@@ -42,7 +42,10 @@ function readOptions<Schema extends z.ZodType>(schema: Schema, given: unknown): 
   throw new RefusalError('invalid', `--${flag}: ${issue?.message}`);
 }
 
-async function findTitle({ db }: ServerContext, externalId: number): Promise<{ id: string; name: string }> {
+export async function findTitle(
+  { db }: ServerContext,
+  externalId: number,
+): Promise<{ id: string; name: string }> {
   const title = await db
     .selectFrom('titles')
     .select(['id', 'name'])
@@ -68,6 +71,13 @@ function progressPrinter(): (fraction: number) => void {
   };
 }
 
+/** Lets stopping the command also stop ffmpeg and clear its files. */
+export function stopSignal(): AbortSignal {
+  const stop = new AbortController();
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => stop.abort());
+  return stop.signal;
+}
+
 async function addEpisode(context: ServerContext, file: string, given: unknown): Promise<void> {
   const { title: externalId, number, name, subtitle, releaseAt, ...source } = readOptions(addOptions, given);
   const title = await findTitle(context, externalId);
@@ -75,14 +85,11 @@ async function addEpisode(context: ServerContext, file: string, given: unknown):
     const [lang = '', ...path] = pair.split('=');
     return { lang, file: path.join('=') };
   });
-  // Stopping the command also stops ffmpeg and clears its files.
-  const stop = new AbortController();
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => stop.abort());
   const media = await prepareMedia(context, {
     ...source,
     file,
     subtitles,
-    signal: stop.signal,
+    signal: stopSignal(),
     onProgress: progressPrinter(),
   });
   const outcomes = await publishEpisodes(context, title.id, [{ number, name, media, releaseAt }]);

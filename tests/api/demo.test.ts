@@ -7,7 +7,7 @@ import { addDemoOnce } from '@/server/demo/add-demo-once';
 import { prepareMedia } from '@/server/media/ingest';
 import { addTitle } from '../support/rows';
 import { useServer } from '../support/server';
-import { makeClip } from '../support/video';
+import { makeClip, tracksAt } from '../support/video';
 
 // A short clip takes the place of the 24-minute video, which tests/system/demo.test.ts makes for real.
 vi.mock('@/server/demo/demo-video', async (original) => ({
@@ -42,6 +42,20 @@ it('dates the episodes of an airing title weekly, up to the past week', async ()
   }
 });
 
+it('has news, characters and trailers, each once however often it is added', async () => {
+  await addDemo(server.context);
+  const user = await server.signUp();
+  const [title] = (await user.get('/titles?externalId=-1')).items;
+  const [latest] = (await user.get('/news')).items;
+  expect((await user.get(`/news/${latest.id}`)).titles).toEqual([title]);
+  expect((await user.get(`/titles/${title.id}/characters`)).items).toHaveLength(3);
+  const { trailerUrl } = await user.get(`/titles/${title.id}`);
+  expect(await tracksAt(server.url + trailerUrl)).toMatchObject([
+    { codec_name: 'h264', duration: '8.000000' },
+  ]);
+  expect(['news', 'portraits', 'trailers'].map((folder) => filesIn(folder).length)).toEqual([5, 33, 3]);
+});
+
 it('changes nothing when repeated, and finishes what an interrupted start left', async () => {
   const before = [await titles(), await episodes()];
   await addDemo(server.context);
@@ -67,6 +81,8 @@ it('goes for good with one command, which leaves other titles alone', async () =
   await addDemoOnce(server.context);
   expect(await titles()).toEqual([kept]);
   expect([...filesIn('episodes'), ...filesIn('covers')]).toEqual([]);
+  expect(['news', 'portraits', 'trailers'].flatMap(filesIn)).toEqual([]);
+  for (const path of ['/news', '/characters']) expect((await user.get(path)).items).toEqual([]);
   await expect.poll(async () => (await user.get('/titles?q=slice')).items).toEqual([]);
   expect((await server.admin('remove-demo')).exitCode).toBe(0);
 });

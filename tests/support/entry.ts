@@ -4,7 +4,9 @@ import { PASSWORD } from './client';
 // Pages further down the stack stay in the document, hidden.
 export const field = (page: Page, label: string): Locator =>
   page.getByLabel(label, { exact: true }).filter({ visible: true });
-export const button = (page: Page, name: string): Locator => page.getByRole('button', { name, exact: true });
+export const button = (page: Page, name: string | RegExp): Locator =>
+  page.getByRole('button', { name, exact: true });
+export const poster = (page: Page, name: string): Locator => page.getByRole('link', { name, exact: true });
 
 /** From Sign in to the first step of onboarding. */
 export async function signUpOnScreen(page: Page, username: string): Promise<void> {

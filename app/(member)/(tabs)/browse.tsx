@@ -1,6 +1,8 @@
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import GenreStrip from '@/components/browse/GenreStrip';
 import PosterGrid from '@/components/titles/PosterGrid';
+import Button from '@/components/ui/Button';
 import Page from '@/components/ui/Page';
 import SearchField from '@/components/ui/SearchField';
 import type { StateMessageProps } from '@/components/ui/StateMessage';
@@ -24,8 +26,16 @@ export default function BrowseTab(): ReactNode {
     detail: 'Try fewer words, another of its names, or a genre.',
     action: genre ? { label: 'Search all genres', onPress: () => setGenre(undefined) } : undefined,
   };
+  const charactersLink = (
+    <Button
+      kind="plain"
+      icon="account-search-outline"
+      label="Characters"
+      onPress={() => router.push('/characters')}
+    />
+  );
   return (
-    <Page title="Browse" place="tab">
+    <Page title="Browse" place="tab" actions={charactersLink}>
       <SearchField label="Search titles" value={typed} onChangeText={setTyped} />
       <GenreStrip chosen={genre} onChoose={setGenre} />
       {/* Keyed, so that new results start at the top. */}

@@ -3,11 +3,15 @@ import type { ReactNode } from 'react';
 import ContinueWatching from '@/components/home/ContinueWatching';
 import GenrePicks from '@/components/home/GenrePicks';
 import HeaderLinks from '@/components/home/HeaderLinks';
+import RecommendedShelf from '@/components/home/RecommendedShelf';
+import LatestNews from '@/components/news/LatestNews';
 import TodayShelf from '@/components/schedule/TodayShelf';
 import IconButton from '@/components/ui/IconButton';
 import Page from '@/components/ui/Page';
+import { useLibrary } from '@/hooks/use-library';
 
 export default function HomeTab(): ReactNode {
+  const isLibraryEmpty = useLibrary().data?.length === 0;
   const actions = (
     <>
       <IconButton icon="bell-outline" label="Alerts" onPress={() => router.push('/alerts')} />
@@ -17,8 +21,9 @@ export default function HomeTab(): ReactNode {
   return (
     <Page title="Home" place="tab" layout="scroll" actions={actions}>
       <ContinueWatching />
-      <TodayShelf />
-      <GenrePicks />
+      <RecommendedShelf />
+      {isLibraryEmpty ? <GenrePicks /> : <TodayShelf />}
+      <LatestNews />
     </Page>
   );
 }

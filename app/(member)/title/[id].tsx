@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import ShareEpisodeButton from '@/components/chats/ShareEpisodeButton';
+import CastShelf from '@/components/characters/CastShelf';
 import EpisodeRow from '@/components/progress/EpisodeRow';
 import TitleOverview from '@/components/title-detail/TitleOverview';
 import Page from '@/components/ui/Page';
@@ -30,6 +31,7 @@ export default function TitlePage(): ReactNode {
             keyExtractor={(episode) => episode.id}
             renderItem={({ item }) => <EpisodeRow title={title} episode={item} />}
             ListHeaderComponent={<TitleOverview title={title} />}
+            ListFooterComponent={<CastShelf titleId={title.id} />}
             empty={NO_EPISODES}
           />
         )}
