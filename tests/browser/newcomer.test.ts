@@ -88,7 +88,7 @@ test('a member signs in, changes settings, and signs out leaving nothing on the 
   await expect.poll(() => user.get('/me')).toMatchObject({ theme: 'light', episodeAlerts: false });
 
   await button(page, 'Sign out').click();
-  await page.getByText('offline copy of your library').waitFor();
+  await page.getByText('offline copies of your library').waitFor();
   await button(page, 'Sign out').last().click();
   await button(page, 'Create an account').waitFor();
   const storedNames = () => page.evaluate(() => Object.keys(localStorage));
