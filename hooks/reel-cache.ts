@@ -30,3 +30,9 @@ export function dropFromFeed(queryClient: QueryClient, matches: (reel: Reel) => 
       },
   );
 }
+
+/** An empty feed is fetched again at once; one with reels in it, when the viewer next comes to it. */
+export function outdateFeed(queryClient: QueryClient): void {
+  queryClient.setQueryData<CachedFeed>(REEL_FEED_KEY, (feed) => feed, { updatedAt: 0 });
+  void queryClient.invalidateQueries({ queryKey: REEL_FEED_KEY });
+}

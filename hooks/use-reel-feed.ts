@@ -25,7 +25,7 @@ export function useReelFeed(): { feed: PagedQuery<Reel>; restart(): void } {
     useCallback(() => {
       const state = queryClient.getQueryState(REEL_FEED_KEY);
       if (!state?.data) return;
-      const isOld = state.isInvalidated || Date.now() - state.dataUpdatedAt > PLACE_KEPT_MS;
+      const isOld = Date.now() - state.dataUpdatedAt > PLACE_KEPT_MS;
       if (isOld || !findInFeed(queryClient, () => true)) restart();
     }, [queryClient, restart]),
   );

@@ -5,20 +5,20 @@ import { reelChanged, type Reel } from '@/types/reels';
 import { relationChanged } from '@/types/relations';
 import { contentRemoved } from '@/types/reports';
 import { showNotice } from './notices';
-import { dropFromFeed, findInFeed, OWN_REELS_KEY, REEL_FEED_KEY, reelKey, REELS_KEY } from './reel-cache';
+import { dropFromFeed, findInFeed, outdateFeed, OWN_REELS_KEY, reelKey, REELS_KEY } from './reel-cache';
 import { useServerEvent } from './use-server-event';
 
 /** Keeps reels on screen in step with cuts, removals and blocks. */
 export function useReelSync(): void {
   const queryClient = useQueryClient();
-  const refresh = (queryKey: string[]): void => void queryClient.invalidateQueries({ queryKey });
-
-  /** A feed with reels in it is left alone until the viewer next comes to it. */
-  const outdateFeed = (): void => refresh(REEL_FEED_KEY);
+  // A first fetch that is under way may have read the old state, and invalidating alone would keep it.
+  const refresh = (queryKey: string[]): void =>
+    void queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }));
+  const outdate = (): void => outdateFeed(queryClient);
 
   useServerEvent(reelChanged, ({ id, state }) => {
     refresh(OWN_REELS_KEY);
-    if (state === 'live') outdateFeed();
+    if (state === 'live') outdate();
     // My reels shows the change itself, where a notice would cover it.
     if (queryClient.getQueryCache().find({ queryKey: OWN_REELS_KEY })?.isActive()) return;
     if (state === 'failed')
@@ -43,7 +43,7 @@ export function useReelSync(): void {
     const isTheirs = (reel: Reel): boolean => reel.authorId === userId;
     const sample = findInFeed(queryClient, isTheirs);
     // The event does not say whether it was a block, but one of their reels does.
-    if (!sample) return outdateFeed();
-    fetchReel(sample.id).then((reel) => reel ?? dropFromFeed(queryClient, isTheirs), outdateFeed);
+    if (!sample) return outdate();
+    fetchReel(sample.id).then((reel) => reel ?? dropFromFeed(queryClient, isTheirs), outdate);
   });
 }

@@ -111,15 +111,24 @@ it('plays only the reel on screen, loads the next, and stops for another tab or 
     page.getByRole('group').filter({ has: page.locator(`video[src*="${order[index]}"]`) });
   const topOf = async (index: number) => (await shownReel(index).boundingBox())!.y;
   const top = await topOf(0);
+  await expect
+    .poll(() =>
+      shownReel(0)
+        .locator('video')
+        .evaluate((video: HTMLVideoElement) => video.currentTime),
+    )
+    .toBeGreaterThan(1.5);
   await page.mouse.move(150, 200);
   for (let index = 1; index <= 21; index += 1) {
     await page.mouse.wheel(0, height * 0.7);
     await expect.poll(() => clipsOn(page)).toEqual(showing(index));
     await expect.poll(() => topOf(index)).toBeCloseTo(top, 0);
   }
-  await expect
-    .poll(async () => (await server.db.selectFrom('reelInteractions').select('reelId').execute()).length)
-    .toBeGreaterThan(0);
+  const firstWatch = server.db
+    .selectFrom('reelInteractions')
+    .select('watchedPct')
+    .where('reelId', '=', order[0]);
+  await expect.poll(async () => (await firstWatch.executeTakeFirst())?.watchedPct ?? 0).toBeGreaterThan(0);
 
   await page.getByRole('tab', { name: 'Library' }).click();
   await expect.poll(() => playingOn(page)).toEqual([]);
