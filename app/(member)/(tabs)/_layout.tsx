@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon, { type IconName } from '@/components/ui/Icon';
 import { TAB_BAR_HEIGHT } from '@/constants/metrics';
-import { TYPE_SCALE } from '@/constants/typography';
+import { FONTS, TYPE_SCALE } from '@/constants/typography';
 import { useUnreadTotal } from '@/hooks/use-chats';
 import { usePalette } from '@/hooks/use-palette';
 
@@ -22,7 +22,7 @@ export default function MainTabs(): ReactNode {
   const unread = useUnreadTotal();
   const chatsBadge = unread > 0 && {
     tabBarBadge: unread > 99 ? '99+' : unread,
-    tabBarBadgeStyle: { backgroundColor: palette.filled, color: palette.onFilled },
+    tabBarBadgeStyle: { fontFamily: FONTS.bold, backgroundColor: palette.filled, color: palette.onFilled },
     tabBarAccessibilityLabel: `Chats, ${unread} unread`,
   };
   return (
