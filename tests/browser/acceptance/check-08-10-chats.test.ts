@@ -34,10 +34,9 @@ test('acceptance check 9: a message in a muted chat shows no push and leaves the
     open({ user: aki, path: '/api/health' }),
     open({ user: ben, path: `/chat/${chatId}` }),
   ]);
-  await fakeTray(akis, 'granted');
+  const tray = await fakeTray(akis, 'granted');
   await akis.goto('/chats');
   await untilConnected(server, aki);
-  const pushes = () => akis.evaluate('tray.map((one) => one.body)');
 
   await write(bens, 'Heard');
   await button(akis, /1 unread, Heard$/).waitFor();
@@ -46,16 +45,16 @@ test('acceptance check 9: a message in a muted chat shows no push and leaves the
   await write(bens, 'Muted');
   await button(akis, /muted, 1 unread, Muted$/).waitFor();
   await akis.getByLabel('Chats, 1 unread').waitFor();
-  expect(await pushes()).toEqual(['Heard']);
+  expect(await tray.bodies()).toEqual(['Heard']);
 
   // A tap on the push opens the chat. On screen it is read, and raises no push even when unmuted.
-  await akis.evaluate('tray[0].onclick()');
+  await tray.tapFirst();
   await chooseFromMenu(akis, 'Unmute');
   await expect.poll(() => aki.get(`/chats/${chatId}`), PATIENT).toMatchObject({ muted: false, unread: 0 });
   await write(bens, 'Seen');
   await expect.poll(() => bubblesOf(akis), PATIENT).toEqual(['Heard', 'Muted', 'Seen']);
   await expect.poll(() => aki.get('/chats/unread'), PATIENT).toEqual({ unread: 0 });
-  expect(await pushes()).toEqual(['Heard']);
+  expect(await tray.bodies()).toEqual(['Heard']);
 });
 
 test('acceptance check 10: a reported message that staff remove shows as removed for both users', async () => {
