@@ -41,12 +41,18 @@ export interface GenreGroup {
 }
 
 /** Titles that share a genre with the taste, best first. Ties keep the order that they came in. */
-export function recommend(taste: Taste, groups: GenreGroup[], excluded: ReadonlySet<string>): string[] {
+export function recommend(
+  taste: Taste,
+  groups: GenreGroup[],
+  excluded: ReadonlySet<string>,
+  limit = Infinity,
+): string[] {
   const ranked = groups
     .map(({ genres, titleIds }) => ({ titleIds, score: genreAffinity(taste, genres) }))
     .filter(({ score }) => score > 0)
     .sort((a, b) => b.score - a.score);
   const ids: string[] = [];
-  for (const { titleIds } of ranked) for (const id of titleIds) if (!excluded.has(id)) ids.push(id);
+  for (const { titleIds } of ranked)
+    for (const id of titleIds) if (!excluded.has(id) && ids.push(id) >= limit) return ids;
   return ids;
 }

@@ -13,7 +13,7 @@ import { loadTitleSummaries, toTitleSummary } from './title-summaries';
 
 type TitleQuery = ParsedInput<typeof catalogueEndpoints.list>['query'];
 
-const PAGE_SIZE = 50;
+export const TITLES_PER_PAGE = 50;
 /** Offered while the catalogue has fewer of its own, so that onboarding can always be finished. */
 const COMMON_GENRES = [
   'Action',
@@ -54,7 +54,7 @@ export async function pageOfTitles(
   ids: string[],
   cursor: string | undefined,
 ): Promise<Paged<TitleSummary>> {
-  const { items, nextCursor } = pageOfIds(ids, PAGE_SIZE, cursor);
+  const { items, nextCursor } = pageOfIds(ids, TITLES_PER_PAGE, cursor);
   const summaries = await loadTitleSummaries(context, items);
   return { items: items.flatMap((id) => summaries.get(id) ?? []), nextCursor };
 }
