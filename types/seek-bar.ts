@@ -1,7 +1,7 @@
 export interface SeekBarProps {
   positionSec: number;
   durationSec: number;
-  disabled: boolean;
+  disabled?: boolean;
   /** The position as a screen reader says it. */
   spokenValue: string;
   /** The thumb is held here. */
