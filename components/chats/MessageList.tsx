@@ -21,7 +21,7 @@ interface MessageListProps {
 export default function MessageList({ chat }: MessageListProps): ReactNode {
   const { lines, history } = useConversation(chat);
   const clock = useLocalClock();
-  const hasMiniPlayer = usePlayerState((player) => player.isMini);
+  const hasMiniPlayer = usePlayerState(({ request, isMini }) => request !== undefined && isMini);
   const [reportedId, setReportedId] = useState<string>();
   const list = useRef<FlatList<Message | UnsentMessage>>(null);
 
