@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PAGE_MAX_WIDTH, RADIUS } from '@/constants/metrics';
 import { usePalette } from '@/hooks/use-palette';
 import IconButton from './IconButton';
+import Overlay from './Overlay';
 import PageHeader from './PageHeader';
 
 const SHEET_GAP_SHARE = 0.25;
@@ -37,14 +38,7 @@ export default function PickerPage({
     paddingRight: right,
   };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       {asSheet && (
         <Pressable
           accessible={false}
@@ -75,7 +69,7 @@ export default function PickerPage({
           {children}
         </KeyboardAvoidingView>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 
