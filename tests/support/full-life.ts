@@ -4,6 +4,7 @@ import { toInstant } from '@/rules/time';
 import { formWith, photoBy, setAvatar } from './avatars';
 import { sayAll, uploadVoice } from './chats';
 import type { TestUser } from './client';
+import { seat } from './parties';
 import { postReel } from './reels';
 import { publishBare } from './releases';
 import { report } from './reportable-posts';
@@ -17,6 +18,7 @@ export const REQUIRED_TABLES: string[] | 'all' = [
   'progress', 'watchDays', 'titleBookmarks', 'caughtUpTitles', 'libraryEntries', 'alerts', 'calendarLinks',
   'chats', 'chatMembers', 'messages', 'reels', 'reelInteractions', 'reelComments',
   'statuses', 'clans', 'clanMembers', 'clanExpulsions', 'clanPosts',
+  'parties', 'partyComments',
 ];
 
 export interface Life {
@@ -96,6 +98,15 @@ async function joinClans({ user, friend, episode, words }: Life): Promise<void> 
   await friend.delete(`/clans/${strict.id}/members/${user.id}`);
 }
 
+async function holdParties({ server, user, friend, episode, words }: Life): Promise<void> {
+  const plan = { episodeId: episode.id, startsAt: toInstant(server.context.now()) };
+  await user.post('/parties', { ...plan, guestId: friend.id });
+  const { id } = await friend.post('/parties', { ...plan, guestId: user.id });
+  await user.post('/parties/invitations/collect');
+  const socket = await seat(user, id);
+  await socket.tell('comment', { clientId: '1', text: words });
+}
+
 async function moderate({ user, friend, words }: Life): Promise<void> {
   await report(friend, { targetType: 'user', targetId: user.id });
   const target = { targetType: 'user', targetId: friend.id };
@@ -113,5 +124,6 @@ export const ACTIVITIES: ((life: Life) => Promise<void>)[] = [
   chat,
   postReels,
   joinClans,
+  holdParties,
   moderate,
 ];
