@@ -14,7 +14,7 @@ function msUntilRenewal(episode: EpisodePlayback): number {
 export function useEpisodePlayback(episodeId: string): UseQueryResult<EpisodePlayback> {
   return useQuery({
     queryKey: ['playback', episodeId],
-    queryFn: () => fetchPlayback(episodeId),
+    queryFn: ({ client, queryKey }) => fetchPlayback(episodeId, client.getQueryData(queryKey)),
     networkMode: 'always',
     gcTime: 0,
     refetchInterval: ({ state: { data } }) => (data ? Math.max(msUntilRenewal(data), MINUTE_MS) : false),

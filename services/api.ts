@@ -21,5 +21,6 @@ export const refreshTokens = client.refresh;
 
 export const callApi: ApiClient['call'] = (endpoint, input, options) => {
   const answer = client.call(endpoint, input, options);
-  return endpoint.method === 'GET' ? noticeIfSlow(answer) : answer;
+  // A read with a time limit of its own is not judged by the usual one.
+  return endpoint.method === 'GET' && !options?.timeoutMs ? noticeIfSlow(answer) : answer;
 };

@@ -1,81 +1,58 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import DownloadRow from '@/components/downloads/DownloadRow';
+import StorageSummary from '@/components/downloads/StorageSummary';
+import TitleDownloads from '@/components/downloads/TitleDownloads';
 import ConfirmDialog from '@/components/ui/ConfirmDialog';
-import IconButton from '@/components/ui/IconButton';
-import Label from '@/components/ui/Label';
 import Page from '@/components/ui/Page';
 import Spinner from '@/components/ui/Spinner';
-import StateMessage from '@/components/ui/StateMessage';
-import { GUTTER, SPACE } from '@/constants/metrics';
-import { useDownloadActions, useDownloads, useFreeBytes } from '@/hooks/use-downloads';
-import { countsTowardsLimit, formatBytes, MAX_DOWNLOADS } from '@/rules/downloads';
+import StateMessage, { type StateMessageProps } from '@/components/ui/StateMessage';
+import { useDownloadActions } from '@/hooks/use-download-actions';
+import { useDownloads } from '@/hooks/use-downloads';
+import { formatBytes } from '@/rules/download-text';
+import { bytesUsed } from '@/rules/downloads';
 import type { Download } from '@/types/downloads';
 
-const sizeOf = (downloads: Download[]): string =>
-  formatBytes(downloads.reduce((sum, { bytesDone }) => sum + bytesDone, 0));
+const NO_DOWNLOADS: StateMessageProps = {
+  icon: 'download',
+  title: 'No downloads yet',
+  detail: 'Tap the arrow beside an episode to watch it offline.',
+  action: { label: 'Browse shows', onPress: () => router.navigate('/browse') },
+};
 
 export default function DownloadsPage(): ReactNode {
   const downloads = useDownloads((state) => state.downloads);
-  const freeBytes = useFreeBytes();
+  const cannotOpen = useDownloads((state) => state.cannotOpen);
   const actions = useDownloadActions();
   const [toDelete, setToDelete] = useState<Download[]>();
   if (!downloads?.length) {
-    const browse = { label: 'Browse shows', onPress: () => router.navigate('/browse') };
+    const failure: StateMessageProps = {
+      icon: 'alert-circle-outline',
+      title: 'Downloads could not be read',
+      detail: 'Check that this device has free space and lets the app store data.',
+      action: { label: 'Try again', onPress: actions.reopen },
+    };
     return (
       <Page title="Downloads" worksOffline>
-        {downloads ? (
-          <StateMessage
-            icon="download"
-            title="No downloads yet"
-            detail="Tap the arrow beside an episode to watch it offline."
-            action={browse}
-          />
-        ) : (
-          <Spinner />
-        )}
+        {downloads || cannotOpen ? <StateMessage {...(downloads ? NO_DOWNLOADS : failure)} /> : <Spinner />}
       </Page>
     );
   }
-  const titles = new Map(downloads.map(({ title }) => [title.id, title]));
+  const titles = new Map(downloads.map(({ title }) => [title.id, title.name]));
   return (
     <Page title="Downloads" layout="scroll" worksOffline>
-      <Label tone="muted" style={styles.total}>
-        {downloads.filter(countsTowardsLimit).length} of {MAX_DOWNLOADS} · {sizeOf(downloads)} used
-        {freeBytes !== undefined && ` · ${formatBytes(freeBytes)} free`}
-      </Label>
-      {[...titles.values()].map(({ id, name }) => {
-        const ofTitle = downloads
-          .filter(({ title }) => title.id === id)
-          .sort((a, b) => a.episode.number - b.episode.number);
-        return (
-          <View key={id}>
-            <View style={styles.heading}>
-              <Label role="heading" aria-level={2} size="shelf" style={styles.name}>
-                {name}
-              </Label>
-              <IconButton
-                icon="delete-sweep-outline"
-                tone="muted"
-                label={`Delete all of ${name}`}
-                onPress={() => setToDelete(ofTitle)}
-              />
-            </View>
-            {ofTitle.map((download) => (
-              <DownloadRow
-                key={download.episode.id}
-                download={download}
-                onDelete={() => setToDelete([download])}
-              />
-            ))}
-          </View>
-        );
-      })}
+      <StorageSummary downloads={downloads} onDelete={setToDelete} />
+      {[...titles].map(([id, name]) => (
+        <TitleDownloads
+          key={id}
+          name={name}
+          downloads={downloads.filter(({ title }) => title.id === id)}
+          onDelete={setToDelete}
+        />
+      ))}
       {toDelete && (
         <ConfirmDialog
           title={toDelete.length === 1 ? 'Delete this download?' : `Delete ${toDelete.length} downloads?`}
-          detail={`This frees ${sizeOf(toDelete)}. Your place is kept.`}
+          detail={`This frees ${formatBytes(bytesUsed(toDelete))}. Your place is kept.`}
           confirmLabel="Delete"
           destructive
           onCancel={() => setToDelete(undefined)}
@@ -88,9 +65,3 @@ export default function DownloadsPage(): ReactNode {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  total: { paddingHorizontal: GUTTER, paddingBottom: SPACE.sm },
-  heading: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: GUTTER },
-  name: { flex: 1 },
-});

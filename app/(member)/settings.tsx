@@ -20,9 +20,9 @@ import { useSavePreferences } from '@/hooks/use-preferences';
 export default function SettingsPage(): ReactNode {
   const account = useAccount((current) => current);
   const save = useSavePreferences();
-  // Open offline, so that a device can be signed out while its server is gone.
+  // A device can still be signed out while its server is gone.
   return (
-    <Page title="Settings" layout="scroll" worksOffline>
+    <Page title="Settings" layout="scroll" offlineFooter={<SignOutRow />}>
       <AvatarRow />
       <StaffRows />
       <SectionHeading title="Theme" />

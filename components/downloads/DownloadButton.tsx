@@ -5,7 +5,8 @@ import Svg, { Circle } from 'react-native-svg';
 import type { IconName } from '@/components/ui/Icon';
 import IconButton from '@/components/ui/IconButton';
 import { TOUCH_SIZE } from '@/constants/metrics';
-import { useDownloadActions, useDownloads } from '@/hooks/use-downloads';
+import { useDownloadActions } from '@/hooks/use-download-actions';
+import { useDownloads } from '@/hooks/use-downloads';
 import { usePalette } from '@/hooks/use-palette';
 import type { Download } from '@/types/downloads';
 import type { EpisodeSummary, TitleSummary } from '@/types/titles';
@@ -29,13 +30,13 @@ export default function DownloadButton({ title, episode }: DownloadButtonProps):
     ({ downloads }) => (find(downloads)?.bytesDone ?? 0) / (find(downloads)?.bytes || 1),
   );
   const byState: Record<typeof state, [IconName, string, () => void]> = {
-    none: ['download', 'Download', () => actions.add(title, episode)],
+    none: ['download', 'Download', () => actions.add(title, [episode])],
     queued: ['clock-outline', 'Pause the waiting download of', () => actions.pause(id)],
     downloading: ['pause', 'Pause the download of', () => actions.pause(id)],
     paused: ['download', 'Resume the download of', () => actions.resume(id)],
     failed: ['refresh', 'Retry the download of', () => actions.resume(id)],
     expired: ['refresh', 'Renew the download of', () => actions.resume(id)],
-    done: ['check-circle', 'Downloaded:', () => router.navigate('/downloads')],
+    done: ['download-circle', 'Downloaded:', () => router.navigate('/downloads')],
   };
   const [icon, verb, onPress] = byState[state];
   const hasRing = state === 'queued' || state === 'downloading' || state === 'paused';

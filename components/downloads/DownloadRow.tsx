@@ -4,8 +4,12 @@ import ImageRow from '@/components/ui/ImageRow';
 import Label from '@/components/ui/Label';
 import ProgressBar from '@/components/ui/ProgressBar';
 import { showNotice } from '@/hooks/notices';
+import { useDownloadActions } from '@/hooks/use-download-actions';
 import { useDownloadedCover, useDownloads } from '@/hooks/use-downloads';
-import { describeTimeLeft, formatBytes, WARN_AHEAD_MS } from '@/rules/downloads';
+import { useEpisodeProgress } from '@/hooks/use-progress';
+import { describeDownload, formatBytes } from '@/rules/download-text';
+import { validityOf } from '@/rules/downloads';
+import { formatPosition } from '@/rules/time';
 import { openPlayer } from '@/store/player-store';
 import type { Download } from '@/types/downloads';
 import DownloadButton from './DownloadButton';
@@ -15,31 +19,37 @@ interface DownloadRowProps {
   onDelete(): void;
 }
 
-function describeState({ state, reason, bytesDone }: Download, msLeft: number): string {
-  if (state === 'done') return describeTimeLeft(msLeft);
-  if (state === 'downloading') return `Downloading · ${formatBytes(bytesDone)}`;
-  return state === 'paused' ? 'Paused' : (reason ?? 'Queued');
-}
-
 export default function DownloadRow({ download, onDelete }: DownloadRowProps): ReactNode {
-  const { episode, title, state, bytes, bytesDone, quality, audio, expiresAt = Infinity } = download;
-  const msLeft = expiresAt - useDownloads(({ now }) => now);
-  const status = describeState(download, msLeft);
-  const needsAttention =
-    state === 'failed' || state === 'expired' || (state === 'done' && msLeft < WARN_AHEAD_MS);
+  const { episode, title, state, bytes, quality, audio } = download;
+  const actions = useDownloadActions();
+  const status = useDownloads(({ now, lastCheckAt }) => describeDownload(download, now, lastCheckAt));
+  const remedy = useDownloads(({ now, lastCheckAt }) => validityOf(download, now, lastCheckAt)?.remedy);
+  const { positionSec = 0, completed = false } = useEpisodeProgress(episode.id) ?? {};
+  const name = `Episode ${episode.number}`;
+  const facts = [audio === 'dub' ? 'Dub' : 'Sub', `${quality}p`, bytes > 0 && formatBytes(bytes)];
+  const watched = completed
+    ? 'Watched'
+    : positionSec > 0 && `${formatPosition(positionSec)} of ${formatPosition(episode.durationSec)}`;
+  const needsAttention = state === 'failed' || state === 'expired' || remedy !== undefined;
   return (
     <ImageRow
       imageUrl={useDownloadedCover(download)}
       imageName={title.name}
-      title={`Episode ${episode.number}`}
-      detail={[audio === 'dub' ? 'Dub' : 'Sub', `${quality}p`, bytes > 0 && formatBytes(bytes)]
-        .filter(Boolean)
-        .join(' · ')}
-      spokenLabel={`${title.name}, episode ${episode.number}, ${status}`}
+      title={episode.name && episode.name !== name ? `${name} · ${episode.name}` : name}
+      detail={facts.filter(Boolean).join(' · ')}
+      spokenLabel={[title.name, `episode ${episode.number}`, status, watched].filter(Boolean).join(', ')}
       onPress={() => (state === 'done' ? openPlayer(episode.id) : showNotice(status))}
       trailing={
         <>
           {state !== 'done' && <DownloadButton title={title} episode={episode} />}
+          {remedy === 'renew' && (
+            <IconButton
+              icon="refresh"
+              tone="accent"
+              label={`Renew the download of episode ${episode.number}`}
+              onPress={() => actions.resume(episode.id)}
+            />
+          )}
           <IconButton
             icon="delete-outline"
             tone="muted"
@@ -51,8 +61,15 @@ export default function DownloadRow({ download, onDelete }: DownloadRowProps): R
     >
       <Label size="caption" tone={needsAttention ? 'danger' : 'muted'}>
         {status}
+        {watched && (
+          <Label size="caption" tone="muted">
+            {` · ${watched}`}
+          </Label>
+        )}
       </Label>
-      {bytesDone > 0 && bytesDone < bytes && <ProgressBar label="Downloaded" fraction={bytesDone / bytes} />}
+      {positionSec > 0 && (
+        <ProgressBar label={`${name} progress`} fraction={positionSec / episode.durationSec} />
+      )}
     </ImageRow>
   );
 }

@@ -3,7 +3,8 @@ import MenuRow from '@/components/ui/MenuRow';
 import OptionSheet from '@/components/ui/OptionSheet';
 import SectionHeading from '@/components/ui/SectionHeading';
 import SwitchRow from '@/components/ui/SwitchRow';
-import { useDownloadActions, useDownloads } from '@/hooks/use-downloads';
+import { useDownloadActions } from '@/hooks/use-download-actions';
+import { BACKGROUND_MAY_USE_CELLULAR, useDownloads } from '@/hooks/use-downloads';
 import { fixedQualitySchema } from '@/types/common';
 
 export default function DownloadSettingsRows(): ReactNode {
@@ -27,9 +28,20 @@ export default function DownloadSettingsRows(): ReactNode {
       <SwitchRow
         icon="wifi"
         title="Wi-Fi only"
-        detail="Downloads wait on mobile data"
+        detail={
+          BACKGROUND_MAY_USE_CELLULAR
+            ? 'Downloads wait on mobile data, and while you use other apps'
+            : 'Downloads wait on mobile data'
+        }
         value={settings.wifiOnly}
         onChange={(wifiOnly) => changeSettings({ wifiOnly })}
+      />
+      <SwitchRow
+        icon="playlist-play"
+        title="Keep the next episode ready"
+        detail="Replaces a download watched to its end, and fetches new releases"
+        value={settings.keepNextReady}
+        onChange={(keepNextReady) => changeSettings({ keepNextReady })}
       />
       {isChoosing && (
         <OptionSheet title="Download quality" options={options} onClose={() => setIsChoosing(false)} />

@@ -4,8 +4,8 @@ import { useAccountSync } from '@/hooks/use-account-sync';
 import { useAlertDelivery } from '@/hooks/use-alert-delivery';
 import { useChatSync } from '@/hooks/use-chat-sync';
 import { useCommunitySync } from '@/hooks/use-community-sync';
-import { useDownloadRunner } from '@/hooks/use-downloads';
 import { usePartyNews } from '@/hooks/use-parties';
+import { useDownloadRunner } from '@/hooks/use-download-runner';
 import { useProgressSync } from '@/hooks/use-progress-sync';
 import { useReelSync } from '@/hooks/use-reel-sync';
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import BatchDownloadButtons from '@/components/downloads/BatchDownloadButtons';
 import TitleActions from '@/components/progress/TitleActions';
 import NextEpisodeNote from '@/components/schedule/NextEpisodeNote';
 import Label from '@/components/ui/Label';
@@ -38,6 +39,7 @@ export default function TitleOverview({ title }: TitleOverviewProps): ReactNode 
         {trailerUrl ? <TrailerButton titleId={title.id} url={trailerUrl} /> : null}
       </View>
       <SectionHeading title="Episodes" />
+      <BatchDownloadButtons title={title} />
     </>
   );
 }

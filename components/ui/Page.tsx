@@ -16,6 +16,8 @@ interface PageProps {
   layout?: 'fill' | 'scroll' | 'form';
   actions?: ReactNode;
   worksOffline?: boolean;
+  /** Stays usable beneath "This needs a connection". */
+  offlineFooter?: ReactNode;
   children: ReactNode;
 }
 
@@ -25,6 +27,7 @@ export default function Page({
   layout = 'fill',
   actions,
   worksOffline,
+  offlineFooter,
   children,
 }: PageProps): ReactNode {
   const palette = usePalette();
@@ -43,6 +46,7 @@ export default function Page({
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
         <PageHeader title={title} hasBack={place === 'pushed'} actions={actions} />
         {isClosed && <NeedsConnection />}
+        {isClosed && offlineFooter}
         {/* Hidden rather than removed, so that typed text outlasts a drop in the connection. */}
         <View style={isClosed ? styles.hidden : styles.fill}>
           {layout === 'fill' ? (

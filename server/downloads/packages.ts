@@ -1,29 +1,40 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { createReadStream } from 'node:fs';
+import { createReadStream, existsSync } from 'node:fs';
 import { mkdir, readdir, readFile, rename, rm, stat, utimes } from 'node:fs/promises';
+import { HOUR_MS } from '@/rules/time';
 import { perContext, type ServerContext } from '@/server/context';
 import { runTool } from '@/server/media/ffmpeg';
 import type { DownloadOffer } from '@/types/downloads';
+import { withFileLock } from './file-lock';
 
 const FOLDER = 'downloads';
-const RANGE_BYTES = 1024 * 1024;
+const SMALLEST_RANGE_BYTES = 16 * 1024;
+const LARGEST_RANGE_BYTES = 1024 * 1024;
+const FEWEST_RANGES = 16;
+const COPY_STREAMS = '-c copy -fflags +bitexact -movflags +faststart -f mp4'.split(' ');
 
 type Manifest = Pick<DownloadOffer, 'bytes' | 'sha256' | 'rangeBytes' | 'rangeHashes'>;
 export type Package = Manifest & { key: string };
 
 const underWay = perContext(() => new Map<string, Promise<Package>>());
 
+/** A short file gets smaller ranges, so that it too shows progress and continues from the middle. */
+function rangeBytesFor(bytes: number): number {
+  const fitting = 2 ** Math.floor(Math.log2(bytes / FEWEST_RANGES));
+  return Math.min(Math.max(fitting, SMALLEST_RANGE_BYTES), LARGEST_RANGE_BYTES);
+}
+
 async function describe(path: string): Promise<Manifest> {
+  const { size: bytes } = await stat(path);
+  const rangeBytes = rangeBytesFor(bytes);
   const whole = createHash('sha256');
   const rangeHashes: string[] = [];
-  let bytes = 0;
   // A file stream gives pieces of its buffer's size, all but the last.
-  for await (const range of createReadStream(path, { highWaterMark: RANGE_BYTES })) {
+  for await (const range of createReadStream(path, { highWaterMark: rangeBytes })) {
     whole.update(range);
     rangeHashes.push(createHash('sha256').update(range).digest('hex'));
-    bytes += range.length;
   }
-  return { bytes, sha256: whole.digest('hex'), rangeBytes: RANGE_BYTES, rangeHashes };
+  return { bytes, sha256: whole.digest('hex'), rangeBytes, rangeHashes };
 }
 
 /** Removes the least recently offered files until the rest fit the budget. The newest always stays. */
@@ -32,9 +43,12 @@ async function trimCache({ media, config }: ServerContext): Promise<void> {
   for (const name of await readdir(media.pathOf(FOLDER))) {
     const key = `${FOLDER}/${name}`;
     const file = await stat(media.pathOf(key)).catch(() => undefined);
-    if (!file || !name.includes('.mp4')) continue;
-    const offered = await stat(media.pathOf(`${key}.json`)).catch(() => file);
-    if (!name.endsWith('.json')) entries.push({ key, size: file.size, usedAt: offered.mtimeMs });
+    if (!file) continue;
+    // What a killed server left half made.
+    if (name.endsWith('.part') && Date.now() - file.ctimeMs > HOUR_MS) await media.remove(key);
+    if (!name.endsWith('.mp4')) continue;
+    const offered = await stat(media.pathOf(`${key}.json`)).catch(() => undefined);
+    entries.push({ key, size: file.size, usedAt: offered?.mtimeMs ?? file.ctimeMs });
   }
   let total = 0;
   for (const [index, { key, size }] of entries.sort((a, b) => b.usedAt - a.usedAt).entries()) {
@@ -45,32 +59,24 @@ async function trimCache({ media, config }: ServerContext): Promise<void> {
   }
 }
 
-async function findOrMake(context: ServerContext, key: string, renditionKeys: string[]): Promise<Package> {
-  const { media } = context;
+async function findCached({ media }: ServerContext, key: string): Promise<Package | undefined> {
   const manifestPath = media.pathOf(`${key}.json`);
-  const known = await readFile(manifestPath, 'utf8').catch(() => undefined);
-  if (known) {
+  try {
     await utimes(manifestPath, new Date(), new Date());
-    return { key, ...JSON.parse(known) };
+    const manifest: Manifest = JSON.parse(await readFile(manifestPath, 'utf8'));
+    return existsSync(media.pathOf(key)) ? { key, ...manifest } : undefined;
+  } catch {
+    return undefined;
   }
-  await mkdir(media.pathOf(FOLDER), { recursive: true });
+}
+
+async function remux(context: ServerContext, key: string, renditionKeys: string[]): Promise<Package> {
+  const { media } = context;
   const draft = media.pathOf(`${key}.${randomUUID()}.part`);
   try {
     const inputs = renditionKeys.flatMap((rendition) => ['-i', media.pathOf(rendition)]);
     const maps = renditionKeys.flatMap((_, index) => ['-map', String(index)]);
-    await runTool('ffmpeg', [
-      ...inputs,
-      ...maps,
-      '-c',
-      'copy',
-      '-fflags',
-      '+bitexact',
-      '-movflags',
-      '+faststart',
-      '-f',
-      'mp4',
-      draft,
-    ]);
+    await runTool('ffmpeg', [...inputs, ...maps, ...COPY_STREAMS, draft]);
     const manifest = await describe(draft);
     // The same sources give the same bytes; a fixed time gives them the same ETag too.
     await utimes(draft, 1, (await stat(media.pathOf(renditionKeys[0] ?? ''))).mtime);
@@ -83,7 +89,17 @@ async function findOrMake(context: ServerContext, key: string, renditionKeys: st
   }
 }
 
-/** One MP4 of the renditions, remuxed once however many ask at the same time. */
+async function findOrMake(context: ServerContext, key: string, renditionKeys: string[]): Promise<Package> {
+  const cached = await findCached(context, key);
+  if (cached) return cached;
+  await mkdir(context.media.pathOf(FOLDER), { recursive: true });
+  return withFileLock(
+    context.media.pathOf(`${key}.lock`),
+    async () => (await findCached(context, key)) ?? remux(context, key, renditionKeys),
+  );
+}
+
+/** One MP4 of the renditions, remuxed once however many ask, on however many servers, at the same time. */
 export function packageOf(context: ServerContext, renditionKeys: string[]): Promise<Package> {
   const key = `${FOLDER}/${createHash('sha256').update(renditionKeys.join('\n')).digest('hex').slice(0, 32)}.mp4`;
   const pending = underWay(context);

@@ -2,10 +2,11 @@ import { HOUR_MS, toInstant } from '@/rules/time';
 import { loadTitleSummaries } from '@/server/catalogue/title-summaries';
 import type { ServerContext } from '@/server/context';
 import type { Quality } from '@/types/common';
-import type { EpisodePlayback, Stream, SubtitleTrack } from '@/types/episodes';
+import type { EpisodePlayback, Stream } from '@/types/episodes';
 import { notFound } from '@/types/refusal';
 import { toEpisodeSummary } from './episode-summaries';
-import { masterName, type PreparedMedia } from './prepared-media';
+import { masterName } from './prepared-media';
+import { loadReleasedMedia, subtitleFilesOf } from './released-media';
 
 const URL_LIFETIME_MS = 12 * HOUR_MS;
 
@@ -25,30 +26,16 @@ export async function loadPlayback(context: ServerContext, episodeId: string): P
       .orderBy('number')
       .limit(1)
       .executeTakeFirst(),
-    db
-      .selectFrom('episodeMedia')
-      .select(['audio', 'prepared'])
-      .where((eb) => eb.and({ titleId, number }))
-      .where('heldUntil', 'is', null)
-      .orderBy('audio', 'desc')
-      .execute(),
+    loadReleasedMedia(db, episodeId),
   ]);
 
+  const urlOf = (key: string): string => media.urlOf(key, { wholeFolder: true, lifetimeMs: URL_LIFETIME_MS });
   const streams: Stream[] = [];
-  const tracksByLabel = new Map<string, SubtitleTrack>();
-  for (const { audio, prepared } of released) {
-    const { folderKey, rungs, audios, subtitles } = JSON.parse(prepared) as PreparedMedia;
-    const urlOf = (name: string): string =>
-      media.urlOf(`${folderKey}/${name}`, { wholeFolder: true, lifetimeMs: URL_LIFETIME_MS });
+  for (const { audio, folderKey, rungs, audios } of released) {
     const qualities: Quality[] = ['auto', ...rungs.map((rung) => rung.quality)];
     for (const sound of audios.filter((one) => one.audio === audio)) {
-      streams.push(
-        ...qualities.map((quality) => ({ audio, quality, url: urlOf(masterName(sound, quality)) })),
-      );
-    }
-    // The sub comes first, so its track wins where both files carry the same one.
-    for (const { lang, label, stem } of subtitles) {
-      if (!tracksByLabel.has(label)) tracksByLabel.set(label, { lang, label, url: urlOf(`${stem}.vtt`) });
+      for (const quality of qualities)
+        streams.push({ audio, quality, url: urlOf(`${folderKey}/${masterName(sound, quality)}`) });
     }
   }
   return {
@@ -56,7 +43,7 @@ export async function loadPlayback(context: ServerContext, episodeId: string): P
     title: titles.get(titleId) ?? notFound('title'),
     next: next ? toEpisodeSummary(next) : null,
     streams,
-    subtitleTracks: [...tracksByLabel.values()],
+    subtitleTracks: subtitleFilesOf(released).map(({ key, ...track }) => ({ ...track, url: urlOf(key) })),
     urlsExpireAt: toInstant(context.now() + URL_LIFETIME_MS / 2),
   };
 }

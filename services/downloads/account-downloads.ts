@@ -1,97 +1,126 @@
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
-import { z } from 'zod';
-import { createStore } from 'zustand/vanilla';
+import { reasonToWait } from '@/rules/downloads';
 import { MINUTE_MS } from '@/rules/time';
 import { accountStorage } from '@/services/account-storage';
+import { accountWrites } from '@/services/account-writes';
 import { callApi } from '@/services/api';
+import { fetchTitle } from '@/services/catalogue-api';
 import { connectionState } from '@/services/connection';
-import { probeServer } from '@/services/connection-watch';
 import { reportError } from '@/services/crash-reports';
+import { BACKGROUND_MAY_USE_CELLULAR, isAppAway, watchAppPresence } from '@/services/device/app-presence';
 import { openEpisodeFiles } from '@/services/device/download-storage';
-import { absoluteUrl } from '@/services/session';
+import { watchNetwork } from '@/services/device/network';
+import { downloadsApi } from '@/services/downloads-api';
+import { fetchTitleProgress } from '@/services/progress-api';
+import { pushGateway } from '@/services/push-gateway';
+import { absoluteUrl, sessionState } from '@/services/session';
 import { readStored } from '@/services/stored-json';
-import { fixedQualitySchema } from '@/types/common';
-import { downloadEndpoint, type Download } from '@/types/downloads';
+import {
+  DEFAULT_SETTINGS,
+  downloadsState,
+  requestFor,
+  settingsSchema,
+  type DownloadSettings,
+} from './downloads-state';
 import { openDownloadEngine, type DownloadEngine } from './engine';
 import type { EpisodeFiles } from './episode-files';
+import { warnOfExpiry } from './expiry-warning';
+import { createNextKeeper, type NextKeeper } from './next-keeper';
 
 const SETTINGS_NAME = 'download-settings';
-const settingsSchema = z.object({ quality: fixedQualitySchema, wifiOnly: z.boolean() });
-export type DownloadSettings = z.infer<typeof settingsSchema>;
-const DEFAULT_SETTINGS: DownloadSettings = { quality: '720', wifiOnly: true };
-
-export interface DownloadsState {
-  /** Undefined until the records have been read and checked against the files. */
-  downloads?: Download[];
-  now: number;
-  settings: DownloadSettings;
-}
-export const downloadsState = createStore<DownloadsState>(() => ({ now: 0, settings: DEFAULT_SETTINGS }));
 
 export interface AccountDownloads {
   engine: DownloadEngine;
   files: EpisodeFiles;
+  /** Does nothing while "Keep the next episode ready" is off. */
+  keepNextReady(): Promise<void>;
   changeSettings(changes: Partial<DownloadSettings>): Promise<void>;
   close(): Promise<void>;
 }
 
-function holdReason(): string | undefined {
-  const { isOnline, isCellular } = connectionState.getState();
-  if (!isOnline) return 'Waiting for a connection';
-  return isCellular && downloadsState.getState().settings.wifiOnly ? 'Waiting for Wi-Fi' : undefined;
+const settingsNow = (): DownloadSettings => downloadsState.getState().settings;
+
+function nextKeeperOf(userId: string, engine: DownloadEngine): NextKeeper {
+  const { ledger } = accountWrites(userId);
+  return createNextKeeper({
+    engine,
+    storage: accountStorage(userId),
+    playingId: () => downloadsState.getState().playingId,
+    requestFor: (title, episode) =>
+      requestFor(title, episode, sessionState.getState().account?.audio ?? 'sub'),
+    progressOf: (episodeId) => ledger.state.getState().rows[episodeId],
+    async loadTitle(titleId) {
+      const [title, saved] = await Promise.all([fetchTitle(titleId), fetchTitleProgress(titleId)]);
+      ledger.accept(saved);
+      return title;
+    },
+  });
 }
 
 async function open(userId: string): Promise<AccountDownloads> {
   const storage = accountStorage(userId);
   const files = openEpisodeFiles(userId);
-  downloadsState.setState({
-    settings: readStored(await storage.getItem(SETTINGS_NAME), settingsSchema) ?? DEFAULT_SETTINGS,
-  });
-  const publish = (): void => downloadsState.setState({ downloads: engine.list(), now: engine.now() });
+  const settings = readStored(await storage.getItem(SETTINGS_NAME), settingsSchema) ?? DEFAULT_SETTINGS;
+  downloadsState.setState({ settings });
+  // Watched here, since the system may wake the app without its screens. Unknown counts as mobile data.
+  let isCellular = true;
   const engine = await openDownloadEngine({
+    ...downloadsApi(callApi),
     storage,
     files,
-    holdReason,
-    onChange: publish,
+    holdReason: () => reasonToWait({ ...connectionState.getState(), isCellular }, settingsNow().wifiOnly),
+    handOver: {
+      isDue: () => isAppAway() && !(BACKGROUND_MAY_USE_CELLULAR && settingsNow().wifiOnly),
+      subscribe: watchAppPresence,
+    },
+    onChange() {
+      const { now, lastCheckAt } = engine.clock.read();
+      downloadsState.setState({ downloads: engine.list(), now, lastCheckAt });
+    },
     deviceNow: () => Date.now(),
-    firstBackoffMs: 2000,
+    firstBackoffMs: 1000,
     stallMs: 30_000,
     sha256: (bytes) => digest(CryptoDigestAlgorithm.SHA256, bytes),
-    askForOffer: ({ episode, quality, audio }, signal) =>
-      // The first request for a file waits while the server makes it.
-      callApi(
-        downloadEndpoint,
-        { params: { id: episode.id }, query: { quality, audio } },
-        { signal, timeoutMs: 2 * MINUTE_MS },
-      ),
-    fetchMedia: (url, init) =>
-      fetch(absoluteUrl(url), init).catch((error) => {
-        probeServer();
-        throw error;
-      }),
+    fetchMedia: (url, init) => fetch(url, init),
+    locate: absoluteUrl,
   });
-  function followConnection(lastContactAt: number | null): void {
-    if (lastContactAt !== null) engine.checkedIn(lastContactAt);
-    engine.saveClock().catch(reportError);
+  const nextKeeper = nextKeeperOf(userId, engine);
+
+  function refresh(contactAt: number | null): void {
+    if (contactAt !== null) engine.clock.checkedIn(contactAt);
+    engine.clock.save().catch(reportError);
     engine.reconsider();
   }
-  const stopFollowing = connectionState.subscribe(({ lastContactAt }, before) =>
-    followConnection(lastContactAt === before.lastContactAt ? null : lastContactAt),
-  );
-  const expiryTimer = setInterval(() => followConnection(null), MINUTE_MS);
-  followConnection(connectionState.getState().lastContactAt);
+  const warn = (): void => void warnOfExpiry(engine, storage, pushGateway.deliver).catch(reportError);
+  const ticking = setInterval(() => {
+    refresh(null);
+    warn();
+  }, MINUTE_MS);
+  const stops = [
+    () => clearInterval(ticking),
+    connectionState.subscribe(({ lastContactAt }, before) =>
+      refresh(lastContactAt === before.lastContactAt ? null : lastContactAt),
+    ),
+    watchNetwork(({ cellular }) => {
+      isCellular = cellular;
+      engine.reconsider();
+    }),
+    watchAppPresence(() => refresh(null)),
+  ];
+  refresh(connectionState.getState().lastContactAt);
   return {
     engine,
     files,
+    keepNextReady: async () => (settingsNow().keepNextReady ? nextKeeper.catchUp() : undefined),
     async changeSettings(changes) {
-      const settings = { ...downloadsState.getState().settings, ...changes };
-      downloadsState.setState({ settings });
+      downloadsState.setState({ settings: { ...settingsNow(), ...changes } });
       engine.reconsider();
-      await storage.setItem(SETTINGS_NAME, JSON.stringify(settings));
+      await storage.setItem(SETTINGS_NAME, JSON.stringify(settingsNow()));
+      if (changes.keepNextReady === false) await nextKeeper.forgetTitles();
     },
     async close() {
-      stopFollowing();
-      clearInterval(expiryTimer);
+      for (const stop of stops) stop();
+      nextKeeper.stop();
       await engine.stop();
       downloadsState.setState({ downloads: undefined });
     },
@@ -102,8 +131,16 @@ const opened = new Map<string, Promise<AccountDownloads>>();
 let closing: Promise<void> = Promise.resolve();
 
 export function downloadsOf(userId: string): Promise<AccountDownloads> {
-  const downloads = opened.get(userId) ?? closing.then(() => open(userId));
+  const known = opened.get(userId);
+  if (known) return known;
+  downloadsState.setState({ cannotOpen: false });
+  const downloads = closing.then(() => open(userId));
   opened.set(userId, downloads);
+  // The next call tries again.
+  downloads.catch(() => {
+    if (opened.get(userId) === downloads) opened.delete(userId);
+    downloadsState.setState({ cannotOpen: true });
+  });
   return downloads;
 }
 

@@ -1,116 +1,98 @@
-import { countsTowardsLimit, MAX_DOWNLOADS, VALID_FOR_MS, withExpiry } from '@/rules/downloads';
+import { roomLeft, VALID_FOR_MS, withExpiry } from '@/rules/downloads';
 import type { KeyValueStorage } from '@/services/account-storage';
-import { isTemporary } from '@/services/api-client';
-import { readStored } from '@/services/stored-json';
-import { downloadSchema, type Download, type DownloadRequest } from '@/types/downloads';
+import { MAX_DOWNLOADS, type Download, type DownloadRequest } from '@/types/downloads';
 import { RefusalError } from '@/types/refusal';
-import { OutOfSpaceError } from './episode-files';
-import { openExpiryClock } from './expiry-clock';
-import { transfer, type TransferTools } from './transfer';
+import { OUT_OF_SPACE } from './episode-files';
+import { openExpiryClock, type ExpiryClock } from './expiry-clock';
+import { loadRecords, reconciled, recordName } from './records';
+import { createSpeedMeter, type SpeedMeter } from './speed-meter';
+import { keepTrying, type TryTools } from './tries';
 
-const RECORD_PREFIX = 'download:';
 const PARALLEL_TRANSFERS = 2;
-const MAX_TRIES = 5;
+const SHOW_PROGRESS_EVERY_MS = 500;
+const NOTHING_YET = { bytes: 0, bytesDone: 0, extraBytes: 0, tracks: [], hasCover: false };
 
-export interface EngineOptions extends TransferTools {
+export class TooManyDownloadsError extends RefusalError {
+  constructor() {
+    super('conflict', `You can keep ${MAX_DOWNLOADS} downloads. Delete one to add another.`);
+  }
+}
+
+export interface EngineOptions extends TryTools {
   storage: KeyValueStorage;
   deviceNow(): number;
-  firstBackoffMs: number;
-  /** Why transfers may not run now, such as "Waiting for Wi-Fi". */
-  holdReason(): string | undefined;
   onChange(): void;
 }
 
 export interface DownloadEngine {
   /** Oldest first, with expiry and waiting applied. */
   list(): Download[];
-  now(): number;
+  clock: ExpiryClock;
+  /** One copy per episode: asking for one that is there resumes it, if it has stopped. */
   add(request: DownloadRequest): Promise<void>;
   pause(episodeId: string): Promise<void>;
-  /** Resumes a paused download, retries a failed one, or renews an expired one. */
+  /** Resumes a paused download, retries a failed one, or gives a finished one 30 new days. */
   resume(episodeId: string): Promise<void>;
   remove(episodeId: string): Promise<void>;
+  /** Fails a finished download whose files have gone since launch. */
+  checkFiles(episodeId: string): Promise<void>;
   /** Call when `holdReason` may have changed. */
   reconsider(): void;
-  checkedIn(serverTime: number): void;
-  saveClock(): Promise<void>;
   stop(): Promise<void>;
-}
-
-async function loadReconciled({ storage, files }: EngineOptions): Promise<Map<string, Download>> {
-  const records = new Map<string, Download>();
-  for (const name of await storage.names(RECORD_PREFIX)) {
-    const record = readStored(await storage.getItem(name), downloadSchema);
-    if (!record) continue;
-    const { id } = record.episode;
-    const stored = await files.videoBytes(id);
-    if (record.state === 'done' && stored !== record.bytes) {
-      Object.assign(record, {
-        state: 'failed',
-        reason: 'The file is missing',
-        bytesDone: Math.min(stored, record.bytes),
-      });
-    }
-    records.set(id, record.state === 'downloading' ? { ...record, state: 'queued' } : record);
-  }
-  for (const id of await files.episodeIds()) if (!records.has(id)) await files.remove(id);
-  return records;
 }
 
 export async function openDownloadEngine(options: EngineOptions): Promise<DownloadEngine> {
   const { storage, files, holdReason, onChange } = options;
-  const records = await loadReconciled(options);
+  const records = await loadRecords(storage, files);
   const clock = await openExpiryClock(storage, options.deviceNow);
-  const running = new Map<string, { controller: AbortController; ended: Promise<void> }>();
+  const running = new Map<string, { controller: AbortController; meter: SpeedMeter; ended: Promise<void> }>();
+  const removals = new Map<string, Promise<void>>();
   let isStopped = false;
 
-  async function change(id: string, changes: Partial<Download>): Promise<void> {
+  async function save(id: string, changes: Partial<Download>): Promise<void> {
     const before = records.get(id);
     if (!before) return;
     const after = { ...before, ...changes };
     records.set(id, after);
+    await storage.setItem(recordName(id), JSON.stringify(after));
+  }
+
+  function change(id: string, changes: Partial<Download>): Promise<void> {
+    const saved = save(id, changes);
     onChange();
-    await storage.setItem(RECORD_PREFIX + id, JSON.stringify(after));
+    return saved;
   }
 
-  function backOff(tries: number, signal: AbortSignal): Promise<void> {
-    return new Promise((resolve) => {
-      const timer = setTimeout(resolve, options.firstBackoffMs * 2 ** (tries - 1));
-      signal.addEventListener('abort', () => resolve(clearTimeout(timer)), { once: true });
+  async function run(id: string, meter: SpeedMeter, stop: AbortSignal): Promise<void> {
+    await change(id, { state: 'downloading', reason: undefined });
+    const log = {
+      record: (changes: Partial<Download>) => change(id, changes),
+      advanced(bytesDone: number) {
+        meter.reached(bytesDone);
+        return save(id, { bytesDone, reason: undefined });
+      },
+    };
+    const outcome = await keepTrying(options, () => records.get(id), log, stop);
+    if (records.get(id)?.state !== 'downloading') return;
+    await change(id, {
+      ...outcome,
+      ...(outcome.state === 'done' && { expiresAt: clock.read().now + VALID_FOR_MS }),
     });
-  }
-
-  async function run(id: string, signal: AbortSignal): Promise<Partial<Download>> {
-    for (let tries = 1; ; tries++) {
-      const before = records.get(id);
-      if (!before || signal.aborted) return { state: 'queued' };
-      try {
-        await transfer(options, before, (changes) => change(id, changes), signal);
-        return { state: 'done', expiresAt: clock.read().now + VALID_FOR_MS };
-      } catch (error) {
-        if (signal.aborted || holdReason()) return { state: 'queued' };
-        if (error instanceof OutOfSpaceError || !isTemporary(error))
-          return { state: 'failed', reason: (error as Error).message };
-        if ((records.get(id)?.bytesDone ?? 0) > before.bytesDone) tries = 1;
-        if (tries >= MAX_TRIES) return { state: 'failed', reason: 'The download kept failing' };
-        await backOff(tries, signal);
-      }
-    }
   }
 
   function start(id: string): void {
     const controller = new AbortController();
-    const ended = (async () => {
-      await change(id, { state: 'downloading', reason: undefined });
-      const outcome = await run(id, controller.signal);
-      if (records.get(id)?.state === 'downloading') await change(id, outcome);
-    })()
+    const meter = createSpeedMeter(options.deviceNow);
+    const showing = setInterval(onChange, SHOW_PROGRESS_EVERY_MS);
+    const ended = run(id, meter, controller.signal)
       // The record itself could not be written; the list still says why.
-      .catch(() =>
-        change(id, { state: 'failed', reason: new OutOfSpaceError().message }).catch(() => undefined),
-      )
-      .finally(() => running.delete(id) && reconsider());
-    running.set(id, { controller, ended });
+      .catch(() => change(id, { state: 'failed', reason: OUT_OF_SPACE }).catch(() => undefined))
+      .finally(() => {
+        clearInterval(showing);
+        running.delete(id);
+        reconsider();
+      });
+    running.set(id, { controller, meter, ended });
   }
 
   async function halt(id: string): Promise<void> {
@@ -120,13 +102,14 @@ export async function openDownloadEngine(options: EngineOptions): Promise<Downlo
 
   function list(): Download[] {
     const { now, lastCheckAt } = clock.read();
+    function shown(record: Download): Download {
+      if (record.state === 'queued') return { ...record, reason: holdReason() };
+      if (record.state !== 'downloading') return withExpiry(record, now, lastCheckAt);
+      return { ...record, bytesPerSec: running.get(record.episode.id)?.meter.bytesPerSec() };
+    }
     return [...records.values()]
-      .sort((a, b) => a.queuedAt - b.queuedAt)
-      .map((record) =>
-        record.state === 'queued'
-          ? { ...record, reason: holdReason() }
-          : withExpiry(record, now, lastCheckAt),
-      );
+      .sort((a, b) => a.queuedAt - b.queuedAt || a.episode.number - b.episode.number)
+      .map(shown);
   }
 
   function reconsider(): void {
@@ -140,54 +123,66 @@ export async function openDownloadEngine(options: EngineOptions): Promise<Downlo
   }
 
   function requireRoom(id: string): void {
-    if (list().filter((other) => other.episode.id !== id && countsTowardsLimit(other)).length < MAX_DOWNLOADS)
-      return;
-    throw new RefusalError('conflict', `You can keep ${MAX_DOWNLOADS} downloads. Delete one to add another.`);
+    if (roomLeft(list().filter(({ episode }) => episode.id !== id)) === 0) throw new TooManyDownloadsError();
   }
 
   async function resume(id: string): Promise<void> {
+    const { state, expiresAt = 0 } = records.get(id) ?? {};
+    if (state === 'downloading') return;
+    // Waiting in the queue would stop a download from playing in the time that it has left.
+    if (state === 'done' && expiresAt > clock.read().now && holdReason())
+      throw new RefusalError('unavailable', `Cannot renew yet. ${holdReason()}.`);
     requireRoom(id);
-    await change(id, { state: 'queued', reason: undefined });
-    reconsider();
+    await change(id, { state: 'queued', reason: undefined }).finally(reconsider);
+  }
+
+  async function erase(id: string): Promise<void> {
+    await halt(id);
+    try {
+      await storage.removeItem(recordName(id));
+    } finally {
+      // On a full disk even removing a record can fail, and the files are what frees it.
+      await files.remove(id);
+    }
   }
 
   return {
     list,
+    clock,
     resume,
     reconsider,
-    now: () => clock.read().now,
-    checkedIn: clock.checkedIn,
-    saveClock: clock.save,
     async add(request) {
       const { id } = request.episode;
-      if (records.has(id)) return;
+      if (removals.has(id)) await removals.get(id);
+      if (list().some(({ episode, state }) => episode.id === id && state === 'done')) return;
       requireRoom(id);
-      records.set(id, {
-        ...request,
-        state: 'queued',
-        bytes: 0,
-        bytesDone: 0,
-        tracks: [],
-        hasCover: false,
-        queuedAt: clock.read().now,
-      });
+      if (!records.has(id))
+        records.set(id, { ...NOTHING_YET, ...request, state: 'queued', queuedAt: clock.read().now });
       await resume(id);
     },
     async pause(id) {
-      if (records.get(id)?.state === 'done') return;
-      await change(id, { state: 'paused' });
-      await halt(id);
+      const state = records.get(id)?.state;
+      if (state === 'queued' || state === 'downloading')
+        await Promise.all([change(id, { state: 'paused' }), halt(id)]);
     },
     async remove(id) {
-      records.delete(id);
+      if (records.delete(id))
+        removals.set(
+          id,
+          erase(id).finally(() => removals.delete(id)),
+        );
       onChange();
-      await halt(id);
-      await storage.removeItem(RECORD_PREFIX + id);
-      await files.remove(id);
+      await removals.get(id);
+    },
+    async checkFiles(id) {
+      const record = records.get(id);
+      if (record?.state !== 'done') return;
+      const found = await reconciled(files, record);
+      if (found !== record && records.get(id) === record) await change(id, found);
     },
     async stop() {
       isStopped = true;
-      await Promise.all([...running.keys()].map(halt));
+      await Promise.all([...[...running.keys()].map(halt), ...removals.values()]);
     },
   };
 }

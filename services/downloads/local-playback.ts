@@ -1,5 +1,5 @@
-import { toInstant } from '@/rules/time';
-import { sessionState } from '@/services/session';
+import { DAY_MS, toInstant } from '@/rules/time';
+import { serverClock, sessionState } from '@/services/session';
 import type { EpisodePlayback } from '@/types/episodes';
 import { downloadsOf } from './account-downloads';
 import { COVER_NAME, trackName } from './episode-files';
@@ -11,14 +11,23 @@ function currentDownloads(): ReturnType<typeof downloadsOf> | undefined {
   return userId ? downloadsOf(userId) : undefined;
 }
 
-/** The episode as its download plays it, if that is done and has not expired. */
-export async function localPlayback(episodeId: string): Promise<EpisodePlayback | undefined> {
-  const downloads = await currentDownloads();
-  const playable = downloads?.engine.list().filter(({ state }) => state === 'done') ?? [];
-  const download = playable.find(({ episode }) => episode.id === episodeId);
-  if (!downloads || !download) return undefined;
-  const { episode, title, audio, quality, tracks, hasCover, expiresAt = 0 } = download;
-  const later = playable
+export const isLocal = ({ streams }: EpisodePlayback): boolean => /^(file|blob):/.test(streams[0]?.url ?? '');
+
+/** The episode as its download plays it, if that is done and its files are there. */
+export async function localPlayback(
+  episodeId: string,
+  { evenIfExpired = false } = {},
+): Promise<EpisodePlayback | undefined> {
+  // Storage that cannot be opened must not stop streaming.
+  const downloads = await currentDownloads()?.catch(() => undefined);
+  await downloads?.engine.checkFiles(episodeId);
+  const all = downloads?.engine.list() ?? [];
+  const download = all.find(({ episode }) => episode.id === episodeId);
+  const isPlayable = download?.state === 'done' || (download?.state === 'expired' && evenIfExpired);
+  if (!downloads || !download || !isPlayable) return undefined;
+  const { episode, title, audio, quality, tracks, hasCover } = download;
+  const later = all
+    .filter(({ state }) => state === 'done')
     .map((other) => other.episode)
     .filter((other) => other.titleId === title.id && other.number > episode.number);
   return {
@@ -27,7 +36,7 @@ export async function localPlayback(episodeId: string): Promise<EpisodePlayback 
     next: later.sort((a, b) => a.number - b.number)[0] ?? null,
     streams: [{ audio, quality, url: await downloads.files.videoUri(episodeId) }],
     subtitleTracks: tracks.map((track, index) => ({ ...track, url: `${TRACK_SCHEME}${episodeId}/${index}` })),
-    urlsExpireAt: toInstant(expiresAt),
+    urlsExpireAt: toInstant(serverClock.now() + DAY_MS),
   };
 }
 

@@ -4,8 +4,8 @@ import { clientFor, PASSWORD, type TestUser } from './client';
 
 const LOOPBACK = ['127.0.0.1', 'localhost', '[::1]'];
 
-export function launchChromium(): Promise<Browser> {
-  return chromium.launch({
+export function chromiumOptions() {
+  return {
     executablePath: findChromium(),
     args: [
       '--disable-gpu',
@@ -16,7 +16,23 @@ export function launchChromium(): Promise<Browser> {
       // Covers what request routing cannot see, such as a service worker's own requests.
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
     ],
+  };
+}
+
+export const launchChromium = (): Promise<Browser> => chromium.launch(chromiumOptions());
+
+/** What a browser stores once it is signed in as this user, past onboarding. */
+export async function signInItems(url: string, user: TestUser) {
+  if ((await user.get('/me')).genres.length === 0)
+    await user.patch('/me', { genres: ['Action', 'Comedy', 'Drama'] });
+  const { user: account, ...tokens } = await clientFor(url).post('/auth/login', {
+    email: user.email,
+    password: PASSWORD,
   });
+  return [
+    { name: 'sign-in-tokens', value: JSON.stringify({ userId: user.id, ...tokens }) },
+    { name: `account:${user.id}:profile`, value: JSON.stringify(account) },
+  ];
 }
 
 export interface DeviceOptions extends BrowserContextOptions {
@@ -31,19 +47,7 @@ export async function openDevice(
   url: string,
   { user, path = '/', ...options }: DeviceOptions = {},
 ): Promise<Page & { faults: string[] }> {
-  const localStorage = [];
-  if (user) {
-    if ((await user.get('/me')).genres.length === 0)
-      await user.patch('/me', { genres: ['Action', 'Comedy', 'Drama'] });
-    const { user: account, ...tokens } = await clientFor(url).post('/auth/login', {
-      email: user.email,
-      password: PASSWORD,
-    });
-    localStorage.push(
-      { name: 'sign-in-tokens', value: JSON.stringify({ userId: user.id, ...tokens }) },
-      { name: `account:${user.id}:profile`, value: JSON.stringify(account) },
-    );
-  }
+  const localStorage = user ? await signInItems(url, user) : [];
   const context = await browser.newContext({
     baseURL: url,
     viewport: { width: 390, height: 844 },
