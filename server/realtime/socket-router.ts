@@ -73,7 +73,9 @@ export function attachSockets(httpServer: HttpServer, context: ServerContext): C
       },
       (error) => {
         const refusal = toRefusal(error, context.log);
-        next(Object.assign(new Error(refusal.message), { data: refusal }));
+        // A refused client stops trying, whereas one whose transport closes comes back by itself.
+        if (refusal.code === 'unavailable') socket.conn.close();
+        else next(Object.assign(new Error(refusal.message), { data: refusal }));
       },
     );
   });
