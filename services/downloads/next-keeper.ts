@@ -86,7 +86,10 @@ export function createNextKeeper(options: NextKeeperOptions): NextKeeper {
 
   async function catchUp(): Promise<void> {
     const followed = readStored(await storage.getItem(FOLLOWED_NAME), followedSchema) ?? {};
-    for (const titleId of new Set([...finished().map(({ title }) => title.id), ...Object.keys(followed)])) {
+    // With no progress at hand, as when woken without screens, a download may have been finished elsewhere.
+    const unknown = engine.list().filter(({ state, episode }) => state === 'done' && !progressOf(episode.id));
+    const titleIds = [...finished(), ...unknown].map(({ title }) => title.id);
+    for (const titleId of new Set([...titleIds, ...Object.keys(followed)])) {
       // A title that has left the catalogue is no longer followed.
       const title = await options
         .loadTitle(titleId)

@@ -141,6 +141,7 @@ const nativeModule = {
   FileSystemDirectory,
   FileSystemDownloadTask,
   get documentDirectory() {
+    if (!phone.documents) throw new Error('Give the phone a documents folder first.');
     return pathToFileURL(`${phone.documents}/`).href;
   },
   get availableDiskSpace() {
