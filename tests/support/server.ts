@@ -36,9 +36,13 @@ export async function freshSettings(): Promise<Record<string, string>> {
 }
 
 /** The real server, in this process, on a free loopback port. Pass another's `settings` to reopen its data. */
-export async function startTestServer(overrides: Record<string, string> = {}, features = FEATURES) {
+export async function startTestServer(
+  overrides: Record<string, string> = {},
+  features = FEATURES,
+  startAt?: number,
+) {
   const settings = { ...(await freshSettings()), ...overrides };
-  let clockShiftMs = 0;
+  let clockShiftMs = startAt === undefined ? 0 : startAt - Date.now();
   const context = await openContext(readConfig(settings), features, () => Date.now() + clockShiftMs);
   const running = await startServer(context);
   const url = `http://127.0.0.1:${context.config.PORT}`;
