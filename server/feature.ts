@@ -57,6 +57,8 @@ export interface Feature {
   reportable?: Partial<Record<ContentType, Reportable>>;
   /** Runs after a block or an unfriending has been committed. */
   onFriendshipEnded?(context: ServerContext, userId: string, otherId: string): Promise<void>;
+  /** Runs after a suspension has been committed. */
+  onSuspended?(context: ServerContext, userId: string): Promise<void>;
   /** Removes what deleting the user's row would not, such as files. May run more than once. */
   eraseUser?(context: ServerContext, userId: string): Promise<void>;
 }

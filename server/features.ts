@@ -1,5 +1,6 @@
 import { accountsFeature } from './accounts/feature';
 import { backupFeature } from './backup/feature';
+import { callsFeature } from './calls/feature';
 import { catalogueFeature } from './catalogue/feature';
 import { chatsFeature } from './chats/feature';
 import { clansFeature } from './clans/feature';
@@ -46,4 +47,5 @@ export const FEATURES: Feature[] = [
   safetyFeature,
   reelsFeature,
   chatsFeature,
+  callsFeature,
 ];

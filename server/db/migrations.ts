@@ -1,5 +1,6 @@
 import type { Migration } from 'kysely';
 import * as accounts from '@/server/accounts/tables';
+import * as calls from '@/server/calls/tables';
 import * as catalogue from '@/server/catalogue/tables';
 import * as chats from '@/server/chats/tables';
 import * as clans from '@/server/clans/tables';
@@ -39,6 +40,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '050-safety': safety,
   '110-library-choice-stamps': libraryChoiceStamps,
   '080-parties': parties,
+  '090-calls': calls,
   '060-news': news,
   '061-characters': characters,
   '062-trailers': trailers,

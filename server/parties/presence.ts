@@ -1,4 +1,5 @@
 import type { ServerContext } from '@/server/context';
+import { usersInRoom } from '@/server/realtime/realtime';
 
 const ROOM_PREFIX = 'party:';
 
@@ -10,13 +11,10 @@ export function partyIdsIn(rooms: Set<string>): string[] {
     .map((room) => room.slice(ROOM_PREFIX.length));
 }
 
-/** Who is in the party, on any server. The sockets of a server that died are gone with it. */
-export async function presentIn(
+export function presentIn(
   context: ServerContext,
   partyId: string,
   exceptSocketId?: string,
 ): Promise<string[]> {
-  const sockets = await context.realtime.io.in(partyRoom(partyId)).fetchSockets();
-  const counted = sockets.filter(({ id }) => id !== exceptSocketId);
-  return [...new Set(counted.map(({ data }): string => data.caller.id))];
+  return usersInRoom(context.realtime, partyRoom(partyId), exceptSocketId);
 }

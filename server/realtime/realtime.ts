@@ -25,3 +25,14 @@ export function createRealtime(): Realtime {
     toEveryone: (event, payload) => void io.emit(event.name, payload),
   };
 }
+
+/** Who has a socket in the room, on any server. The sockets of a server that died are gone with it. */
+export async function usersInRoom(
+  { io }: Realtime,
+  room: string,
+  exceptSocketId?: string,
+): Promise<string[]> {
+  const sockets = await io.in(room).fetchSockets();
+  const counted = sockets.filter(({ id }) => id !== exceptSocketId);
+  return [...new Set(counted.map(({ data }): string => data.caller.id))];
+}

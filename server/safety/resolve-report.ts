@@ -86,7 +86,10 @@ export async function resolveReport(
     return applyVerdict(context, trx, current, verdict, { state, reviewerId });
   });
   if (effects) {
-    if (action === 'suspend') closeSocketsOf(context, report.authorId);
+    if (action === 'suspend') {
+      for (const feature of context.features) await feature.onSuspended?.(context, report.authorId);
+      closeSocketsOf(context, report.authorId);
+    }
     await removeFilesNow(context, effects.fileKeys);
     if (effects.removal) await announceRemoval(context, report, effects.removal);
     tellStaff(context);

@@ -17,7 +17,7 @@ export const REQUIRED_TABLES: string[] | 'all' = [
   'sessions', 'friendships', 'blocks', 'presences', 'reports',
   'progress', 'watchDays', 'titleBookmarks', 'caughtUpTitles', 'libraryEntries', 'alerts', 'calendarLinks',
   'chats', 'chatMembers', 'messages', 'reels', 'reelInteractions', 'reelComments',
-  'statuses', 'clans', 'clanMembers', 'clanExpulsions', 'clanPosts',
+  'statuses', 'clans', 'clanMembers', 'clanExpulsions', 'clanPosts', 'calls',
   'parties', 'partyComments',
 ];
 
@@ -107,6 +107,17 @@ async function holdParties({ server, user, friend, episode, words }: Life): Prom
   await socket.tell('comment', { clientId: '1', text: words });
 }
 
+async function call({ user, friend, words }: Life): Promise<void> {
+  const [calling, answering] = await Promise.all([user.connect(), friend.connect()]);
+  onTestFinished(() => [calling, answering].forEach((socket) => socket.close()));
+  const { callId } = await calling.emitWithAck('call:offer', {
+    calleeId: friend.id,
+    kind: 'video',
+    sdp: words,
+  });
+  await answering.emitWithAck('call:answer', { callId, sdp: 'answer' });
+}
+
 async function moderate({ user, friend, words }: Life): Promise<void> {
   await report(friend, { targetType: 'user', targetId: user.id });
   const target = { targetType: 'user', targetId: friend.id };
@@ -126,4 +137,5 @@ export const ACTIVITIES: ((life: Life) => Promise<void>)[] = [
   joinClans,
   holdParties,
   moderate,
+  call,
 ];
