@@ -6,6 +6,8 @@ import { clientEvent, serverEvent } from './socket-event';
 import { episodeCardSchema } from './titles';
 
 export const MAX_PARTY_COMMENT_LENGTH = 200;
+/** Counts a member's parties that are not over, as host. */
+export const MAX_HOSTED_PARTIES = 100;
 
 const partyStateSchema = z.enum(['scheduled', 'live', 'ended', 'cancelled']);
 export type PartyState = z.infer<typeof partyStateSchema>;

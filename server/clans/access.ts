@@ -16,6 +16,12 @@ export function announceClan({ realtime }: ServerContext, clanId: string, ...use
   realtime.toRooms([CLAN_ROOM_PREFIX + clanId, ...userIds.map(userRoom)], clanChanged, { clanId });
 }
 
+/** Tells everyone that a member has gone, whose devices then hear no more of the clan. */
+export function announceDeparture(context: ServerContext, { clanId, userId }: Seat): void {
+  announceClan(context, clanId, userId);
+  context.realtime.io.in(userRoom(userId)).socketsLeave(CLAN_ROOM_PREFIX + clanId);
+}
+
 /** Changes to one clan take turns, which keeps its count and its one owner right. False if it is gone. */
 export async function lockClan(trx: Trx, clanId: string): Promise<boolean> {
   const query = trx.selectFrom('clans').select('id').where('id', '=', clanId);

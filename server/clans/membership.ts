@@ -6,7 +6,7 @@ import type { Trx } from '@/server/db/schema';
 import { removeFilesAfterCommit } from '@/server/storage/remove-files';
 import type { ClanRole, GivenRole } from '@/types/clans';
 import { notFound, RefusalError } from '@/types/refusal';
-import { announceClan, findMember, lockClan, requireModerator, type Seat } from './access';
+import { announceClan, announceDeparture, findMember, lockClan, requireModerator, type Seat } from './access';
 import type { ClanMemberRow } from './tables';
 
 /** An account that is being deleted must not take a seat after its seats have been given up. */
@@ -111,7 +111,7 @@ export async function leaveClan(context: ServerContext, seat: Seat): Promise<voi
     if (member?.role === 'owner') await passOn(context, trx, seat.clanId);
     return member !== undefined;
   });
-  if (hasLeft) announceClan(context, seat.clanId, seat.userId);
+  if (hasLeft) announceDeparture(context, seat);
 }
 
 export async function leaveEveryClan(context: ServerContext, userId: string): Promise<void> {
@@ -138,23 +138,29 @@ async function manageMember(
       throw new RefusalError('forbidden', 'You can only manage members of lower rank.');
     await change(trx, member);
   });
-  announceClan(context, clanId, userId);
 }
 
-export function setRole(context: ServerContext, actor: Seat, userId: string, role: GivenRole): Promise<void> {
-  return manageMember(context, actor, userId, async (trx, member) => {
+export async function setRole(
+  context: ServerContext,
+  actor: Seat,
+  userId: string,
+  role: GivenRole,
+): Promise<void> {
+  await manageMember(context, actor, userId, async (trx, member) => {
     if (member.role !== role) await giveRole(trx, member, role, context.now());
   });
+  announceClan(context, actor.clanId, userId);
 }
 
-export function expel(context: ServerContext, actor: Seat, userId: string): Promise<void> {
-  return manageMember(context, actor, userId, async (trx, member) => {
+export async function expel(context: ServerContext, actor: Seat, userId: string): Promise<void> {
+  await manageMember(context, actor, userId, async (trx, member) => {
     await unseatMember(trx, member);
     await trx
       .insertInto('clanExpulsions')
       .values({ clanId: actor.clanId, userId, createdAt: context.now() })
       .execute();
   });
+  announceDeparture(context, { clanId: actor.clanId, userId });
 }
 
 export async function readmit(context: ServerContext, actor: Seat, userId: string): Promise<void> {

@@ -1,13 +1,18 @@
 import cors from '@fastify/cors';
 import multipart from '@fastify/multipart';
-import fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import fastify, {
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
+} from 'fastify';
 import type { ServerContext } from '@/server/context';
 import { SERVER_TIME_HEADER, type Endpoint } from '@/types/endpoint';
 import { healthEndpoint } from '@/types/health';
 import { REFUSAL_STATUS } from '@/types/refusal';
 import { describeApi, openApiEndpoint } from './openapi';
 import { createRouter } from './router';
-import { toRefusal } from './to-refusal';
+import { brokenFormRefusalOf, toRefusal } from './to-refusal';
 import { serveWebApp } from './web-app';
 
 const MAX_JSON_BYTES = 256 * 1024;
@@ -21,7 +26,14 @@ function trustedProxies(setting: string | undefined): boolean | string {
 export async function buildApp(
   context: ServerContext,
 ): Promise<{ app: FastifyInstance; endpoints: Endpoint[] }> {
+  function refuse(error: Error, request: FastifyRequest, reply: FastifyReply): FastifyReply {
+    const isForm = request.headers['content-type']?.startsWith('multipart/');
+    const refusal = (isForm && brokenFormRefusalOf(error)) || toRefusal(error, context.log);
+    return reply.code(REFUSAL_STATUS[refusal.code]).type('application/json').send(refusal);
+  }
   const app = fastify({
+    // A path that is malformed or too long reaches no route.
+    frameworkErrors: refuse,
     bodyLimit: MAX_JSON_BYTES,
     trustProxy: trustedProxies(context.config.TRUST_PROXY),
     routerOptions: { maxParamLength: 300 },
@@ -47,10 +59,7 @@ export async function buildApp(
       done();
     });
   }
-  app.setErrorHandler((error, _request, reply) => {
-    const refusal = toRefusal(error, context.log);
-    return reply.code(REFUSAL_STATUS[refusal.code]).type('application/json').send(refusal);
-  });
+  app.setErrorHandler(refuse);
   // Clients often send a JSON content type with no body; that is not an error.
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>

@@ -21,6 +21,14 @@ export function outageRefusalOf({ code = '', message }: NodeJS.ErrnoException): 
   return undefined;
 }
 
+/** The multipart parser gives these no status. */
+const BROKEN_FORM_MESSAGES = /^(Multipart: |Premature close)|unexpected end of multipart data/i;
+
+export function brokenFormRefusalOf({ message }: Error): Refusal | undefined {
+  if (!BROKEN_FORM_MESSAGES.test(message)) return undefined;
+  return { code: 'invalid', message: 'The upload did not arrive whole. Send it again.', field: 'file' };
+}
+
 /** What a caller is told about any error, over HTTP, a socket or the command line. */
 export function toRefusal(error: unknown, log: Logger): Refusal {
   if (error instanceof RefusalError) return { code: error.code, message: error.message, field: error.field };

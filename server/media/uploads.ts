@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
-import { mkdir } from 'node:fs/promises';
+import { mkdir, writeFile } from 'node:fs/promises';
 import { extname, join } from 'node:path';
-import { pipeline } from 'node:stream/promises';
 import type { FastifyRequest } from 'fastify';
 import type { ServerContext } from '@/server/context';
 import { toRefusal } from '@/server/http/to-refusal';
@@ -83,7 +81,8 @@ async function storeParts(request: FastifyRequest, folder: string): Promise<Stor
       .replace(/[^.\w]/g, '')
       .slice(0, 8);
     const name = lang ? `subtitle-${subtitles.length + 1}-${lang}${extension}` : VIDEO_NAME;
-    await pipeline(part.file, createWriteStream(join(folder, name)));
+    // Not `pipeline`, which waits for ever on a part that was cut short.
+    await writeFile(join(folder, name), part.file);
     if (part.file.truncated) throw new RefusalError('too_large', 'A file may be at most 20 GB.');
     if (lang) subtitles.push({ lang, name });
     else hasVideo = true;

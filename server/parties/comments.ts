@@ -25,7 +25,13 @@ export async function addComment(
   const createdAt = context.now();
   const stored = await context.db
     .insertInto('partyComments')
-    .values({ ...sent, id, createdAt, atSec: Math.floor(timelineOf(party, createdAt).positionSec) })
+    .values({
+      ...sent,
+      id,
+      createdAt,
+      state: 'live',
+      atSec: Math.floor(timelineOf(party, createdAt).positionSec),
+    })
     .onConflict((conflict) =>
       conflict.columns(['userId', 'partyId', 'clientId']).doUpdateSet({ clientId: sent.clientId }),
     )
@@ -48,6 +54,7 @@ export async function listComments(
     .selectFrom('partyComments')
     .selectAll()
     .where('partyId', '=', partyId)
+    .where('state', '=', 'live')
     .where(visibleTo(userId, 'partyComments.userId'))
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')

@@ -2,9 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@/rules/time';
 import { episodeCardsOf } from '@/server/catalogue/episode-cards';
 import type { ServerContext } from '@/server/context';
+import type { Trx } from '@/server/db/schema';
 import type { Router } from '@/server/http/router';
+import { lockPair } from '@/server/relations/changes';
 import { requireFriends } from '@/server/relations/reach';
-import { partyEndpoints, type PartyPlan } from '@/types/parties';
+import { MAX_HOSTED_PARTIES, partyEndpoints, type PartyPlan } from '@/types/parties';
 import { notFound, RefusalError } from '@/types/refusal';
 import { listComments } from './comments';
 import { announceParty, cancelParty, planCheck } from './lifecycle';
@@ -13,6 +15,19 @@ import { hasLapsed, loadOwnParty } from './party-rows';
 import type { PartyRow } from './tables';
 
 const FURTHEST_AHEAD_MS = 366 * DAY_MS;
+
+async function requireRoomForParty(trx: Trx, hostId: string): Promise<void> {
+  const { count } = await trx
+    .selectFrom('parties')
+    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .where((eb) => eb.and({ hostId, isOpen: 1 as const }))
+    .executeTakeFirstOrThrow();
+  if (count >= MAX_HOSTED_PARTIES)
+    throw new RefusalError(
+      'conflict',
+      `You can host ${MAX_HOSTED_PARTIES} planned parties. Cancel one first.`,
+    );
+}
 
 async function scheduleParty(context: ServerContext, hostId: string, plan: PartyPlan): Promise<string> {
   const now = context.now();
@@ -38,7 +53,10 @@ async function scheduleParty(context: ServerContext, hostId: string, plan: Party
     throw new RefusalError('invalid', 'Choose a time within a year.', 'startsAt');
   if (!(await episodeCardsOf(context, [plan.episodeId])).has(plan.episodeId)) notFound('episode');
   await context.db.transaction().execute(async (trx) => {
+    // Takes turns with a block, which would otherwise miss this party when it cancels the pair's.
+    await lockPair(trx, hostId, plan.guestId);
     await requireFriends(trx, hostId, plan.guestId);
+    await requireRoomForParty(trx, hostId);
     await trx.insertInto('parties').values(party).execute();
     await planCheck(context, trx, party);
   });

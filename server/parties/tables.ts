@@ -31,6 +31,7 @@ export interface PartyCommentRow {
   userId: string;
   clientId: string;
   text: string;
+  state: 'live' | 'removed';
   atSec: number;
   createdAt: number;
 }
@@ -83,6 +84,7 @@ export async function up(db: Db): Promise<void> {
     .addColumn('userId', 'text', belongsTo('users'))
     .addColumn('clientId', 'text', required)
     .addColumn('text', 'text', required)
+    .addColumn('state', 'text', defaulting('live'))
     .addColumn('atSec', 'integer', required)
     .addColumn('createdAt', 'bigint', required)
     .addUniqueConstraint('onePartyCommentPerSend', ['userId', 'partyId', 'clientId'])

@@ -7,7 +7,12 @@ import { canSee, orderedPair } from './reach';
 
 type FriendshipState = Tables['friendships']['state'];
 
-/** Holds both users' rows, so that crossing requests, or a request and a block, take turns. */
+/** Holds both users' rows, so that whatever depends on where they stand takes turns. False if one is gone. */
+export async function lockPair(trx: Trx, userId: string, otherId: string): Promise<boolean> {
+  const both = trx.selectFrom('users').select('id').where('id', 'in', [userId, otherId]).orderBy('id');
+  return (await locked(trx, both).execute()).length === 2;
+}
+
 function changePair<Result>(
   context: ServerContext,
   userId: string,
@@ -16,8 +21,7 @@ function changePair<Result>(
 ): Promise<Result> {
   if (userId === otherId) throw new RefusalError('invalid', 'Choose someone other than yourself.', 'userId');
   return context.db.transaction().execute(async (trx) => {
-    const both = trx.selectFrom('users').select('id').where('id', 'in', [userId, otherId]).orderBy('id');
-    if ((await locked(trx, both).execute()).length < 2) notFound('user');
+    if (!(await lockPair(trx, userId, otherId))) notFound('user');
     return change(trx);
   });
 }

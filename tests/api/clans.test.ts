@@ -151,3 +151,18 @@ test('a clan passes to the longest-serving moderator, then member, on leaving an
   await last.delete('/me');
   await expect.poll(async () => (await owner.call('GET', clan)).status).toBe(404);
 });
+
+test('those who leave or are removed hear no more of the clan', async () => {
+  const [owner, leaver, expelled] = await Promise.all([server.signUp(), server.signUp(), server.signUp()]);
+  const clan = await openClan(server, owner, leaver, expelled);
+  const sockets = await Promise.all([owner, leaver, expelled].map((user) => user.connect()));
+  const watch = () =>
+    Promise.all(sockets.map((socket) => socket.emitWithAck('clan:watch', { clanId: clan.split('/')[2] })));
+  await watch();
+  await leaver.delete(`${clan}/membership`);
+  await owner.delete(`${clan}/members/${expelled.id}`);
+  await owner.post(`${clan}/posts`, { text: 'Just me now' });
+  await watch();
+  expect(sockets.map((socket) => socket.received('clan:changed').length)).toEqual([3, 1, 2]);
+  for (const socket of sockets) socket.close();
+});

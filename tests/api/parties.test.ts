@@ -2,7 +2,10 @@ import { describe, expect, test } from 'vitest';
 import { DAY_MS, MINUTE_MS, SECOND_MS, toInstant } from '@/rules/time';
 import { clientFor, PASSWORD, type TestUser } from '@/tests/support/client';
 import { newParty, seat } from '@/tests/support/parties';
+import { report } from '@/tests/support/reportable-posts';
+import { befriend } from '@/tests/support/rows';
 import { startTestServer, useServer } from '@/tests/support/server';
+import { MAX_HOSTED_PARTIES } from '@/types/parties';
 
 const server = useServer();
 const PATIENT = { timeout: 15_000 };
@@ -255,4 +258,42 @@ describe('finishing', () => {
     expect(await xpOf(host, guest)).toEqual([10, 10]);
     expect((await read()).state).toBe('live');
   });
+});
+
+test('only its party can report a comment, and its removal reaches both', async () => {
+  const [{ guest, partyId, hosting, visiting }, staff] = await Promise.all([
+    liveParty(),
+    server.signUpStaff(),
+  ]);
+  const rude = { clientId: '1', text: 'Rude words' };
+  const target = { targetType: 'comment', targetId: (await hosting.tell('comment', rude)).id };
+  await expect(report(staff, target)).rejects.toThrow('404');
+  const { id } = await report(guest, target);
+  expect((await staff.get('/staff/reports')).items).toMatchObject([{ id, preview: { text: rude.text } }]);
+  await staff.post(`/staff/reports/${id}`, { action: 'remove' });
+  for (const socket of [hosting, visiting])
+    await expect.poll(() => socket.received('content:removed')).toEqual([target]);
+  await hosting.tell('comment', rude);
+  expect((await guest.get(`/parties/${partyId}/comments`)).items).toEqual([]);
+});
+
+test('a block that crosses an invitation leaves no party open', async () => {
+  const { host, guest, plan } = await newParty(server);
+  for (let round = 0; round < 10; round += 1) {
+    const invite = () => host.call('POST', '/parties', plan);
+    await Promise.all([invite(), guest.put(`/blocks/${host.id}`), invite(), invite()]);
+    await guest.delete(`/blocks/${host.id}`);
+    expect((await guest.get('/parties')).items).toEqual([]);
+    await befriend(server.db, host, guest);
+  }
+});
+
+test('a member hosts a limited number of parties at once', async () => {
+  const { host, plan, partyId } = await newParty(server);
+  const answers = await Promise.all(
+    Array.from({ length: MAX_HOSTED_PARTIES }, () => host.call('POST', '/parties', plan)),
+  );
+  expect(answers.filter(({ status }) => status !== 200)).toMatchObject([{ status: 409 }]);
+  await host.post(`/parties/${partyId}/cancel`);
+  expect(await host.post('/parties', plan)).toMatchObject({ state: 'scheduled' });
 });
