@@ -1,4 +1,5 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { bytesUsed } from '@/rules/downloads';
@@ -16,6 +17,7 @@ export { BACKGROUND_MAY_USE_CELLULAR } from '@/services/device/app-presence';
 
 const FREE_SPACE_STEP_BYTES = 20_000_000;
 const FREE_SPACE_EVERY_MS = 5000;
+const OPENED_AHEAD = 3;
 
 export function useDownloads<Part>(select: (state: DownloadsState) => Part): Part {
   return useStore(downloadsState, select);
@@ -26,6 +28,28 @@ export function useWatchedDownloads(downloads: Download[]): Download[] {
     useLedger().state,
     useShallow(({ rows }) => downloads.filter(({ episode }) => rows[episode.id]?.completed)),
   );
+}
+
+/** A browser needs a moment to gather a video's ranges, so those likeliest to be tapped are opened ahead. */
+export function useOpenedAhead(downloads: Download[] = []): void {
+  const userId = useUserId();
+  const ids = useStore(
+    useLedger().state,
+    useShallow(({ rows }) =>
+      downloads
+        .filter(({ state, episode }) => state === 'done' && !rows[episode.id]?.completed)
+        .filter(({ title }, index, all) => index === all.findIndex((other) => other.title.id === title.id))
+        .slice(0, OPENED_AHEAD)
+        .map(({ episode }) => episode.id),
+    ),
+  );
+  useEffect(() => {
+    // A failure shows when the episode is played.
+    for (const id of ids)
+      downloadsOf(userId)
+        .then(({ files }) => files.videoUri(id))
+        .catch(() => undefined);
+  }, [userId, ids]);
 }
 
 export function useDownloadedCover({ episode, title, hasCover, expiresAt }: Download): string | null {

@@ -7,7 +7,7 @@ import Page from '@/components/ui/Page';
 import Spinner from '@/components/ui/Spinner';
 import StateMessage, { type StateMessageProps } from '@/components/ui/StateMessage';
 import { useDownloadActions } from '@/hooks/use-download-actions';
-import { useDownloads } from '@/hooks/use-downloads';
+import { useDownloads, useOpenedAhead } from '@/hooks/use-downloads';
 import { formatBytes } from '@/rules/download-text';
 import { bytesUsed } from '@/rules/downloads';
 import type { Download } from '@/types/downloads';
@@ -24,6 +24,7 @@ export default function DownloadsPage(): ReactNode {
   const cannotOpen = useDownloads((state) => state.cannotOpen);
   const actions = useDownloadActions();
   const [toDelete, setToDelete] = useState<Download[]>();
+  useOpenedAhead(downloads);
   if (!downloads?.length) {
     const failure: StateMessageProps = {
       icon: 'alert-circle-outline',

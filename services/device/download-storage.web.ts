@@ -11,7 +11,7 @@ const offsetOf = ({ url }: Request): number => Number(url.split(VIDEO_PATH)[1]);
 // A cache per episode and an entry per range: each entry is committed by itself, so it survives a reload.
 export const openEpisodeFiles: typeof Phone.openEpisodeFiles = (userId) => {
   const prefix = `download:${userId}:`;
-  const objectUrls = new Map<string, string>();
+  const objectUrls = new Map<string, Promise<string>>();
 
   /** Opening a cache that is not there would make it. */
   async function existing(episodeId: string): Promise<Cache | undefined> {
@@ -21,7 +21,7 @@ export const openEpisodeFiles: typeof Phone.openEpisodeFiles = (userId) => {
     return (await caches.match(path, { cacheName: prefix + episodeId }))?.blob();
   }
   function forgetUri(key: string): void {
-    URL.revokeObjectURL(objectUrls.get(key) ?? '');
+    objectUrls.get(key)?.then(URL.revokeObjectURL, () => undefined);
     objectUrls.delete(key);
   }
   async function write(episodeId: string, path: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
@@ -57,9 +57,10 @@ export const openEpisodeFiles: typeof Phone.openEpisodeFiles = (userId) => {
     for (let offset = 0, part; (part = byOffset.get(offset))?.size; offset += part.size) parts.push(part);
     return new Blob(parts, { type: 'video/mp4' });
   }
-  async function uriOf(key: string, load: () => Promise<Blob | undefined>): Promise<string> {
-    const uri = objectUrls.get(key) ?? URL.createObjectURL((await load()) ?? new Blob());
+  function uriOf(key: string, load: () => Promise<Blob | undefined>): Promise<string> {
+    const uri = objectUrls.get(key) ?? load().then((blob) => URL.createObjectURL(blob ?? new Blob()));
     objectUrls.set(key, uri);
+    uri.catch(() => objectUrls.delete(key));
     return uri;
   }
   return {
