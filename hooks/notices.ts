@@ -1,4 +1,4 @@
-import Toast from 'react-native-toast-message';
+import Toast, { type ToastShowParams } from 'react-native-toast-message';
 import { UnreachableError } from '@/services/api-client';
 import { reportError } from '@/services/crash-reports';
 import { RefusalError } from '@/types/refusal';
@@ -8,8 +8,20 @@ export interface NoticeAction {
   onPress(): void;
 }
 
+let shown: ToastShowParams | undefined;
+
+function show(notice: ToastShowParams): void {
+  shown = notice;
+  Toast.show({ ...notice, onHide: () => void (shown === notice && (shown = undefined)) });
+}
+
+/** A phone's dialog draws notices itself. When it closes, the one in sight moves to what lies beneath. */
+export function passNoticeOn(): void {
+  if (shown) show(shown);
+}
+
 export function showNotice(text: string, action?: NoticeAction): void {
-  Toast.show({ type: 'notice', text1: text, props: { action }, visibilityTime: action ? 6000 : 3500 });
+  show({ type: 'notice', text1: text, props: { action }, visibilityTime: action ? 6000 : 3500 });
 }
 
 function isExpected(error: unknown): error is Error {
@@ -22,5 +34,5 @@ export function describeError(error: unknown): string {
 
 export function showError(error: unknown): void {
   if (!isExpected(error)) reportError(error);
-  Toast.show({ type: 'failure', text1: describeError(error), visibilityTime: 5000 });
+  show({ type: 'failure', text1: describeError(error), visibilityTime: 5000 });
 }

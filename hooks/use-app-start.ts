@@ -10,6 +10,7 @@ import { FONTS } from '@/constants/typography';
 import { connectionState } from '@/services/connection';
 import { watchConnection } from '@/services/connection-watch';
 import { reportError, startCrashReports } from '@/services/crash-reports';
+import { turnForPages } from '@/services/device/full-screen';
 import { keepAppForOffline } from '@/services/device/offline-shell';
 import { restoreSession } from '@/services/session';
 import { useSession } from '@/store/session-store';
@@ -39,6 +40,8 @@ export function useAppStart(): boolean {
   // The system font will do if ours cannot load.
   const isReady = isRestored && (hasFonts || fontError !== null);
   useEffect(watchConnection, []);
+  // The orientation in app.json reaches only iOS.
+  useEffect(turnForPages, []);
   useEffect(() => {
     if (isReady) void SplashScreen.hideAsync();
   }, [isReady]);

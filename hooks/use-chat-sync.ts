@@ -57,7 +57,7 @@ export function useChatSync(): void {
     if (!notify || isChatOnScreen(message.channelId)) return;
     const page = `/chat/${message.channelId}`;
     pushGateway
-      .deliver({ id: message.id, title: senderName, body: describeMessage(message), page })
+      .deliver({ id: message.id, title: senderName, body: describeMessage(message), page, topic: 'messages' })
       .catch(reportError);
   });
 

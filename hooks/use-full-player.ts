@@ -1,6 +1,6 @@
 import { usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, Keyboard, Platform } from 'react-native';
 import { turnForPages, turnForVideo } from '@/services/device/full-screen';
 import { shrinkPlayer } from '@/store/player-store';
 
@@ -10,6 +10,7 @@ export { toggleFullScreen } from '@/services/device/full-screen';
 export function useFullPlayer(isFull: boolean): void {
   useEffect(() => {
     if (!isFull) return;
+    Keyboard.dismiss();
     turnForVideo();
     const back =
       Platform.OS === 'android'

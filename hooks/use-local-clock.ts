@@ -1,9 +1,8 @@
-import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import { getCalendars } from 'expo-localization';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { localDate, SECOND_MS } from '@/rules/time';
+import { localDate, SECOND_MS, wallClock } from '@/rules/time';
 import { deviceTimeZone } from '@/services/device/time-zone';
 import { serverClock } from '@/services/session';
 
@@ -28,7 +27,8 @@ function readClock(): LocalClock {
   const now = serverClock.now();
   const timeZone = deviceTimeZone();
   const time = uses24Hours() ? 'HH:mm' : 'h:mm a';
-  const writer = (pattern: string) => (instant: string) => format(new TZDate(instant, timeZone), pattern);
+  const writer = (pattern: string) => (instant: string) =>
+    format(wallClock(Date.parse(instant), timeZone), pattern);
   return {
     now,
     timeZone,

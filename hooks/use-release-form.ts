@@ -1,9 +1,6 @@
-import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import { z } from 'zod';
-import { wallClockToInstant } from '@/rules/schedule';
-import { toInstant } from '@/rules/time';
-import { deviceTimeZone } from '@/services/device/time-zone';
+import { dateAt } from '@/rules/time';
 import { saveReleaseEdit } from '@/services/schedule-api';
 import { audioSchema, idSchema, instantSchema } from '@/types/common';
 import { releaseEditSchema, releaseNoteSchema } from '@/types/schedule';
@@ -36,7 +33,7 @@ export function useReleaseForm(
   onSaved: () => void,
 ): CheckedForm<ReleaseForm, ReleaseForm> {
   const { titleId, episodes, audio } = release;
-  const local = new TZDate(release.airsAt, deviceTimeZone());
+  const local = new Date(release.airsAt);
   const saved = {
     standing: release.standing,
     date: format(local, 'yyyy-MM-dd'),
@@ -44,7 +41,8 @@ export function useReleaseForm(
     note: release.note,
   };
   return useCheckedForm(formSchema, saved, async ({ standing, date, time, note }) => {
-    const airsAt = toInstant(wallClockToInstant(date, time, deviceTimeZone()));
+    const [hours = NaN, minutes = NaN] = time.split(':').map(Number);
+    const airsAt = dateAt(date, hours, minutes).toISOString();
     for (const episode of episodes)
       await saveReleaseEdit(titleId, { episode, audio, airsAt, standing, note: note || null });
     onSaved();

@@ -27,6 +27,31 @@ export function localDate(epochMs: number, timeZone: string): string {
   return `${year}-${month}-${day}`;
 }
 
+const clockFormats = new Map<string, Intl.DateTimeFormat>();
+
+/**
+ * A date whose own fields read as a zone's clock does, to the minute, for date-fns to format.
+ * TZDate needs Intl's `longOffset`, which Hermes gets wrong; a plain Date there keeps the zone it started in.
+ */
+export function wallClock(epochMs: number, timeZone: string): Date {
+  let format = clockFormats.get(timeZone);
+  if (!format) {
+    format = new Intl.DateTimeFormat('en-US', { timeZone, hour: 'numeric', minute: '2-digit', hour12: true });
+    clockFormats.set(timeZone, format);
+  }
+  const time = format.format(epochMs);
+  const [hours = NaN, minutes = NaN] = time.match(/\d+/g)?.map(Number) ?? [];
+  // An iPhone that is set to 24 hours may answer so, whatever was asked.
+  const hoursOfDay = /[AP]M/i.test(time) ? (hours % 12) + (/PM/i.test(time) ? 12 : 0) : hours % 24;
+  return dateAt(localDate(epochMs, timeZone), hoursOfDay, minutes);
+}
+
+/** A YYYY-MM-DD day and a time, in the engine's own zone. Hours may run past 23. */
+export function dateAt(date: string, hours: number, minutes: number): Date {
+  const [year = NaN, month = NaN, day = NaN] = date.split('-').map(Number);
+  return new Date(year, month - 1, day, hours, minutes);
+}
+
 export function shiftDate(date: string, days: number): string {
   return toInstant(Date.parse(date) + days * DAY_MS).slice(0, 10);
 }

@@ -18,6 +18,7 @@ export async function deliverPartyInvitations(): Promise<void> {
       title: `Watch party with ${friend.username}`,
       body: `${episode.titleName} E${episode.number}, ${start}`,
       page: '/parties',
+      topic: 'parties',
     });
   }
 }

@@ -82,6 +82,8 @@ export default function Composer(props: ComposerProps): ReactNode {
         <TextInput
           ref={input}
           multiline
+          // In landscape, Android's keyboard would cover a party's video with an editor of its own.
+          disableFullscreenUI
           // A phone's box grows by itself; a browser's has to be told how many rows to show.
           numberOfLines={Platform.OS === 'web' ? shownLines(text) : undefined}
           aria-label={label}

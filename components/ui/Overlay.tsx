@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
+import OverlayContent from './OverlayContent';
 
-interface OverlayProps {
+export interface OverlayProps {
   label: string;
   onClose(): void;
   children: ReactNode;
@@ -18,7 +19,7 @@ export default function Overlay({ label, onClose, children }: OverlayProps): Rea
       aria-label={label}
       onRequestClose={onClose}
     >
-      {children}
+      {Platform.OS === 'web' ? children : <OverlayContent>{children}</OverlayContent>}
     </Modal>
   );
 }

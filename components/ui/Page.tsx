@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FORM_MAX_WIDTH, GUTTER, LIST_END_SPACE, PAGE_MAX_WIDTH, SPACE } from '@/constants/metrics';
 import { usePalette } from '@/hooks/use-palette';
@@ -33,6 +33,8 @@ export default function Page({
   const palette = usePalette();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const isClosed = useConnection((connection) => !connection.isOnline && !worksOffline);
+  // An iOS scroll view makes the room itself, and also brings the focused field into it.
+  const scrollsClearOfKeyboard = Platform.OS === 'ios' && layout !== 'fill';
   const insets = {
     paddingTop: top,
     paddingBottom: place === 'tab' ? 0 : bottom,
@@ -42,8 +44,8 @@ export default function Page({
   return (
     <View style={[styles.fill, insets, { backgroundColor: palette.page }]}>
       <ConnectionBanner />
-      {/* Android draws edge to edge and no longer resizes the window, so both platforms need the padding. */}
-      <KeyboardAvoidingView behavior="padding" style={styles.column}>
+      {/* Android draws edge to edge and no longer resizes the window, so it needs the padding too. */}
+      <KeyboardAvoidingView behavior="padding" enabled={!scrollsClearOfKeyboard} style={styles.column}>
         <PageHeader title={title} hasBack={place === 'pushed'} actions={actions} />
         {isClosed && <NeedsConnection />}
         {isClosed && offlineFooter}
@@ -53,6 +55,7 @@ export default function Page({
             children
           ) : (
             <ScrollView
+              automaticallyAdjustKeyboardInsets
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[styles.scroll, layout === 'form' && styles.form]}
             >

@@ -1,5 +1,7 @@
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
+export type NotificationTopic = 'episodes' | 'messages' | 'calls' | 'parties';
+
 export interface DeviceNotification {
   /** Showing or scheduling the same id again replaces the earlier one. */
   id: string;
@@ -7,6 +9,8 @@ export interface DeviceNotification {
   body: string;
   /** The path of the page that a tap opens. */
   page?: string;
+  /** Android lets each topic be switched off by itself. Left out, it is `episodes`. */
+  topic?: NotificationTopic;
   silent?: boolean;
 }
 

@@ -1,8 +1,13 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import type { DeviceNotification, Notifier } from './notifier-contract';
+import type { DeviceNotification, NotificationTopic, Notifier } from './notifier-contract';
 
-const CHANNEL = 'episodes';
+const CHANNEL_NAMES: Record<NotificationTopic, string> = {
+  episodes: 'New episodes',
+  messages: 'Messages',
+  calls: 'Calls',
+  parties: 'Watch parties',
+};
 const QUIET_CHANNEL = 'episodes-quiet';
 
 Notifications.setNotificationHandler({
@@ -18,12 +23,16 @@ Notifications.setNotificationHandler({
 async function openChannels(): Promise<void> {
   if (Platform.OS !== 'android') return;
   const { HIGH, LOW } = Notifications.AndroidImportance;
-  await Notifications.setNotificationChannelAsync(CHANNEL, { name: 'New episodes', importance: HIGH });
+  for (const [topic, name] of Object.entries(CHANNEL_NAMES))
+    await Notifications.setNotificationChannelAsync(topic, { name, importance: HIGH });
   await Notifications.setNotificationChannelAsync(QUIET_CHANNEL, {
     name: 'After a reminder',
     importance: LOW,
   });
 }
+
+const channelOf = ({ topic = 'episodes', silent }: DeviceNotification): string =>
+  silent ? QUIET_CHANNEL : topic;
 
 async function post(
   { id, title, body, page, silent = false }: DeviceNotification,
@@ -36,9 +45,10 @@ async function post(
 export const notifier: Notifier = {
   platform: Platform.OS,
   async permission() {
-    const { granted, canAskAgain, status } = await Notifications.getPermissionsAsync();
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
     if (granted) return 'granted';
-    return canAskAgain && status !== 'denied' ? 'undetermined' : 'denied';
+    // The status is no guide: Android 13 and later say "denied" before anyone has been asked.
+    return canAskAgain ? 'undetermined' : 'denied';
   },
   async askPermission() {
     await openChannels();
@@ -46,13 +56,14 @@ export const notifier: Notifier = {
   },
   async show(notification) {
     await openChannels();
-    await post(notification, { channelId: notification.silent ? QUIET_CHANNEL : CHANNEL });
+    await post(notification, { channelId: channelOf(notification) });
   },
   async replaceReminders(reminders) {
     await openChannels();
     await Notifications.cancelAllScheduledNotificationsAsync();
     const type = Notifications.SchedulableTriggerInputTypes.DATE;
-    for (const reminder of reminders) await post(reminder, { type, date: reminder.at, channelId: CHANNEL });
+    for (const reminder of reminders)
+      await post(reminder, { type, date: reminder.at, channelId: channelOf(reminder) });
   },
   dismissAll: () => Notifications.dismissAllNotificationsAsync(),
   onTap(listener) {
