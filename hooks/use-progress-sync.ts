@@ -9,6 +9,7 @@ import { progressChanged, titleProgressChanged } from '@/types/progress';
 import { refreshQueries } from './query-cache';
 import { LIBRARY_KEY, useLibrary, useLibraryAnswers } from './use-library';
 import { titleProgressKey, useLedger, VIEWINGS_KEY } from './use-progress';
+import { WEEKS_KEY } from './use-schedule';
 import { useOnConnect, useServerEvent } from './use-server-event';
 
 /** Sends what waits in the outbox, and follows the account's other devices. */
@@ -23,9 +24,11 @@ export function useProgressSync(): void {
   useServerEvent(progressChanged, (row) => {
     ledger.accept([row]);
     refresh(VIEWINGS_KEY);
+    if (row.completed) refresh(WEEKS_KEY);
   });
   useServerEvent(titleProgressChanged, ({ titleId }) => {
     refresh(titleProgressKey(titleId));
+    refresh(WEEKS_KEY);
     refresh(VIEWINGS_KEY);
   });
   useServerEvent(libraryChanged, () => refresh(LIBRARY_KEY));

@@ -8,10 +8,12 @@ import { useNotificationPermission } from './use-alerts';
 import { useLibraryPlace } from './use-library';
 
 export const SCHEDULE_KEY = ['schedule'];
+/** A week's rows also say how far the viewer has got. */
+export const WEEKS_KEY = [...SCHEDULE_KEY, 'week'];
 
 export function useWeek(date: string, options: Omit<WeekQuery, 'week'>): UseQueryResult<ScheduleWeek> {
   const query = { ...options, week: mondayOf(date) };
-  return useQuery({ queryKey: [...SCHEDULE_KEY, 'week', query], queryFn: () => fetchWeek(query) });
+  return useQuery({ queryKey: [...WEEKS_KEY, query], queryFn: () => fetchWeek(query) });
 }
 
 export function useUpcoming(titleId: string): UseQueryResult<ScheduleItem[]> {

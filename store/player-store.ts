@@ -16,9 +16,11 @@ export interface PlayRequest {
 interface PlayerState {
   request?: PlayRequest;
   isMini: boolean;
+  /** A bar at the foot of the page in front, which the mini-player must not cover. */
+  pageBarHeight: number;
 }
 
-export const usePlayerState = create<PlayerState>(() => ({ isMini: false }));
+export const usePlayerState = create<PlayerState>(() => ({ isMini: false, pageBarHeight: 0 }));
 
 let lastSerial = 0;
 

@@ -34,7 +34,7 @@ export const scheduleItemSchema = z.object({
   movedTo: instantSchema.nullable(),
   note: z.string().nullable(),
   milestone: z.enum(['premiere', 'finale', 'season']).nullable(),
-  /** The first of the episodes, once it can be played. */
+  /** Once they can be played: the first of the episodes that the viewer has not completed, or else the first. */
   episodeId: idSchema.nullable(),
   libraryStatus: libraryStatusSchema.nullable(),
   notify: z.boolean(),

@@ -5,6 +5,7 @@ import Icon from '@/components/ui/Icon';
 import Label from '@/components/ui/Label';
 import Touchable from '@/components/ui/Touchable';
 import { CONTROL_HEIGHT, GUTTER, SPACE } from '@/constants/metrics';
+import { useClearOfMiniPlayer } from '@/hooks/use-mini-player-floor';
 import { usePalette } from '@/hooks/use-palette';
 import { useMessageActions } from '@/hooks/use-send-message';
 import { useVoiceRecorder } from '@/hooks/use-voice-recorder';
@@ -24,6 +25,7 @@ export default function MessageBox({ chat }: MessageBoxProps): ReactNode {
   const palette = usePalette();
   const { sendText, sendVoice } = useMessageActions(chat.id);
   const { elapsedSec, isDenied, dismissDenial, hold, release } = useVoiceRecorder(sendVoice);
+  const keepClear = useClearOfMiniPlayer();
   const pressedAtX = useRef(0);
   const isRecording = elapsedSec !== undefined;
   const microphone = (
@@ -45,7 +47,7 @@ export default function MessageBox({ chat }: MessageBoxProps): ReactNode {
     </Touchable>
   );
   return (
-    <>
+    <View onLayout={keepClear}>
       {isRecording && (
         <View style={styles.strip}>
           <Label bold tone="danger">
@@ -61,10 +63,16 @@ export default function MessageBox({ chat }: MessageBoxProps): ReactNode {
       )}
       {/* Hidden rather than removed, so that typed text is still there if they become friends again. */}
       <View style={!chat.canSend && styles.hidden}>
-        <Composer label="Message" maxLength={MAX_MESSAGE_LENGTH} onSend={sendText} trailing={microphone} />
+        <Composer
+          label="Message"
+          draftName="message"
+          maxLength={MAX_MESSAGE_LENGTH}
+          onSend={sendText}
+          trailing={microphone}
+        />
       </View>
       {isDenied && <MicrophonePrompt onClose={dismissDenial} />}
-    </>
+    </View>
   );
 }
 

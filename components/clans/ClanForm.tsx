@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import TitlePicker from '@/components/titles/TitlePicker';
 import Button from '@/components/ui/Button';
+import DiscardGuard from '@/components/ui/DiscardGuard';
 import FormField from '@/components/ui/FormField';
 import Label from '@/components/ui/Label';
 import OptionSheet from '@/components/ui/OptionSheet';
@@ -18,7 +19,9 @@ const TYPES = [
 ] as const;
 
 export default function ClanForm(): ReactNode {
-  const { control, submit, isSubmitting } = useClanForm((clan) => router.replace(`/clan/${clan.id}`));
+  const { control, submit, isSubmitting, hasChanges } = useClanForm((clan) =>
+    router.replace(`/clan/${clan.id}`),
+  );
   const { field: type } = useController({ control, name: 'type' });
   const title = useController({ control, name: 'titleId' });
   const genre = useController({ control, name: 'genre' });
@@ -59,6 +62,7 @@ export default function ClanForm(): ReactNode {
         </Label>
       )}
       <Button label="Create clan" busy={isSubmitting} onPress={submit} />
+      <DiscardGuard what="clan" hasChanges={hasChanges} />
       {isPicking && type.value === 'series' && (
         <TitlePicker
           onClose={stopPicking}

@@ -17,6 +17,7 @@ export default function PostComposer({ clanId }: PostComposerProps): ReactNode {
     <View>
       <Composer
         label="Write a post"
+        draftName="post"
         sendLabel="Post"
         maxLength={MAX_POST_LENGTH}
         canSendEmpty={pictureUri !== undefined}

@@ -19,7 +19,7 @@ interface ArticleEditorProps {
 export default function ArticleEditor({ article }: ArticleEditorProps): ReactNode {
   const [step, setStep] = useState<'editing' | 'removing' | 'done'>('editing');
   const finish = (): void => setStep('done');
-  const { id, form, control, chooseImage, submit, isSubmitting } = useArticleForm(article, finish);
+  const { id, control, chooseImage, submit, isSubmitting, hasChanges } = useArticleForm(article, finish);
   const removal = useRemoveArticle();
   // Only after a render, by when the guard has stood down.
   useEffect(() => {
@@ -46,7 +46,7 @@ export default function ArticleEditor({ article }: ArticleEditorProps): ReactNod
           onCancel={() => setStep('editing')}
         />
       )}
-      <DiscardGuard hasChanges={form.formState.isDirty && step !== 'done'} />
+      <DiscardGuard what={id ? 'edit' : 'article'} hasChanges={hasChanges && step !== 'done'} />
     </>
   );
 }

@@ -4,8 +4,9 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
-import { RADIUS, ROW_HEIGHT, SPACE, TAB_BAR_HEIGHT } from '@/constants/metrics';
+import { RADIUS, ROW_HEIGHT, SPACE } from '@/constants/metrics';
 import { MINI_MAX_WIDTH, MINI_VIDEO_WIDTH, VIDEO_GROUND } from '@/constants/player';
+import { useMiniPlayerFloor } from '@/hooks/use-mini-player-floor';
 import { usePalette } from '@/hooks/use-palette';
 import { closePlayer } from '@/store/player-store';
 
@@ -26,11 +27,12 @@ export default function PlayerFrame({ isMini, picture, children }: PlayerFramePr
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const screen = useWindowDimensions();
+  const floor = useMiniPlayerFloor();
   const [measured, setMeasured] = useState<{ width: number; height: number }>();
   const [isDragging, setDragging] = useState(false);
   const { width, height } = measured ?? screen;
   const stripWidth = Math.min(width - 2 * SPACE.sm, MINI_MAX_WIDTH);
-  const restingTop = height - insets.bottom - TAB_BAR_HEIGHT - SPACE.sm - ROW_HEIGHT;
+  const restingTop = height - insets.bottom - floor - SPACE.sm - ROW_HEIGHT;
   const highestLift = insets.top + SPACE.sm - restingTop;
 
   const smallness = useSharedValue(Number(isMini));

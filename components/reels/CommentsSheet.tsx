@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import Composer from '@/components/ui/Composer';
 import ConfirmDialog from '@/components/ui/ConfirmDialog';
+import DiscardDialog from '@/components/ui/DiscardDialog';
 import PickerPage from '@/components/ui/PickerPage';
 import QueryList from '@/components/ui/QueryList';
 import { useLocalClock } from '@/hooks/use-local-clock';
 import { useReelComments } from '@/hooks/use-reel-comments';
 import { MAX_REEL_COMMENT_LENGTH, type ReelComment } from '@/types/reels';
 import CommentRow from './CommentRow';
-import DiscardDialog from './DiscardDialog';
 import PostOptions from './PostOptions';
 
 interface CommentsSheetProps {

@@ -1,8 +1,8 @@
-import { router, useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useState, type ReactNode } from 'react';
+import { router } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '@/components/ui/Button';
+import DiscardGuard from '@/components/ui/DiscardGuard';
 import FormField from '@/components/ui/FormField';
 import QueryView from '@/components/ui/QueryView';
 import { SPACE } from '@/constants/metrics';
@@ -11,7 +11,6 @@ import { useReelForm } from '@/hooks/use-reel-form';
 import { chooseStream } from '@/rules/playback';
 import { MAX_CAPTION_LENGTH, MAX_REEL_SEC, MIN_REEL_SEC } from '@/types/reels';
 import type { EpisodeCard } from '@/types/titles';
-import DiscardDialog from './DiscardDialog';
 import ReelPreview from './ReelPreview';
 
 interface ReelEditorProps {
@@ -21,9 +20,6 @@ interface ReelEditorProps {
 export default function ReelEditor({ episode }: ReelEditorProps): ReactNode {
   const playback = useEpisodePlayback(episode.episodeId);
   const { control, submit, isSubmitting, range, isPosted, hasDraft, moveTo } = useReelForm(episode);
-  const navigation = useNavigation();
-  const [leave, setLeave] = useState<() => void>();
-  usePreventRemove(hasDraft, ({ data }) => setLeave(() => () => navigation.dispatch(data.action)));
   useEffect(() => {
     if (isPosted) router.replace('/reel/mine');
   }, [isPosted]);
@@ -68,7 +64,7 @@ export default function ReelEditor({ episode }: ReelEditorProps): ReactNode {
         multiline
       />
       <Button label="Post reel" busy={isSubmitting || isPosted} onPress={submit} />
-      {leave && <DiscardDialog what="reel" onDiscard={leave} onKeep={() => setLeave(undefined)} />}
+      <DiscardGuard what="reel" hasChanges={hasDraft} />
     </>
   );
 }

@@ -20,6 +20,14 @@ export default function ReelFeed({ reels, feed }: ReelFeedProps): ReactNode {
   const [dialog, setDialog] = useState<ReelDialog & { height: number }>();
   // A dialog's keyboard shrinks the page behind it, which must not disturb the reel.
   const height = dialog?.height ?? measured;
+  const [listed, setListed] = useState({ reels, shifts: 0 });
+  if (listed.reels !== reels) {
+    // When reels above are removed, the one on screen moves up the list, and the viewer moves with it.
+    const ids = new Set(reels.map(({ id }) => id));
+    const place = listed.reels.slice(0, scrolledTo).filter(({ id }) => ids.has(id)).length;
+    setListed({ reels, shifts: listed.shifts + Number(place !== scrolledTo) });
+    setScrolledTo(place);
+  }
   const shownIndex = Math.min(scrolledTo, reels.length - 1);
   const fetchMore = (): void => void (feed.hasNextPage && !feed.isFetching && feed.fetchNextPage());
 
@@ -30,8 +38,8 @@ export default function ReelFeed({ reels, feed }: ReelFeedProps): ReactNode {
     >
       {height > 0 && (
         <FlashList
-          // A new height moves every page, so the list starts again at the same reel.
-          key={height}
+          // A new height or a shift moves every page, so the list starts again at the same reel.
+          key={`${height} ${listed.shifts}`}
           {...PAGER_PROPS}
           data={reels}
           extraData={shownIndex}

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import ConfirmDialog from '@/components/ui/ConfirmDialog';
+import DiscardDialog from '@/components/ui/DiscardDialog';
 import FormField from '@/components/ui/FormField';
 import { useReportForm } from '@/hooks/use-reports';
 import { TARGET_NAMES } from '@/rules/report-wording';
@@ -14,19 +15,7 @@ interface ReportSheetProps {
 export default function ReportSheet({ target, onClose }: ReportSheetProps): ReactNode {
   const { form, control, submit, isSubmitting } = useReportForm(target, onClose);
   const [isLeaving, setLeaving] = useState(false);
-  if (isLeaving) {
-    return (
-      <ConfirmDialog
-        title="Discard this report?"
-        detail="Your note has not been sent."
-        cancelLabel="Keep"
-        confirmLabel="Discard"
-        destructive
-        onConfirm={onClose}
-        onCancel={() => setLeaving(false)}
-      />
-    );
-  }
+  if (isLeaving) return <DiscardDialog what="report" onDiscard={onClose} onKeep={() => setLeaving(false)} />;
   return (
     <ConfirmDialog
       title={`Report this ${TARGET_NAMES[target.targetType]}`}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import Button from '@/components/ui/Button';
+import DiscardGuard from '@/components/ui/DiscardGuard';
 import FormField from '@/components/ui/FormField';
 import Label from '@/components/ui/Label';
 import SegmentedControl from '@/components/ui/SegmentedControl';
@@ -20,7 +21,7 @@ interface ReleaseEditorProps {
 }
 
 export default function ReleaseEditor({ release, onSaved }: ReleaseEditorProps): ReactNode {
-  const { control, submit, isSubmitting } = useReleaseForm(release, onSaved);
+  const { control, submit, isSubmitting, hasChanges } = useReleaseForm(release, onSaved);
   return (
     <View style={styles.form}>
       <Controller
@@ -42,6 +43,7 @@ export default function ReleaseEditor({ release, onSaved }: ReleaseEditorProps):
         More than an hour later shows as a delay on the old date. Imports keep your edit.
       </Label>
       <Button label="Save" busy={isSubmitting} onPress={submit} />
+      <DiscardGuard what="edit" hasChanges={hasChanges} />
     </View>
   );
 }

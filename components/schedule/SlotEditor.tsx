@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import Button from '@/components/ui/Button';
 import Chip from '@/components/ui/Chip';
+import DiscardGuard from '@/components/ui/DiscardGuard';
 import FormField from '@/components/ui/FormField';
 import Label from '@/components/ui/Label';
 import { SPACE } from '@/constants/metrics';
@@ -26,7 +27,7 @@ interface SlotEditorProps {
 }
 
 export default function SlotEditor({ title }: SlotEditorProps): ReactNode {
-  const { control, submit, isSubmitting } = useSlotForm(title);
+  const { control, submit, isSubmitting, hasChanges } = useSlotForm(title);
   const status = useController({ control, name: 'status' }).field;
   const day = useController({ control, name: 'airingDay' }).field;
   const chips = (
@@ -69,6 +70,7 @@ export default function SlotEditor({ title }: SlotEditorProps): ReactNode {
         you change here.
       </Label>
       <Button label="Save slot" busy={isSubmitting} onPress={submit} />
+      <DiscardGuard what="edit" hasChanges={hasChanges} />
     </View>
   );
 }

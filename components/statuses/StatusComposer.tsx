@@ -19,6 +19,7 @@ export default function StatusComposer(): ReactNode {
       </Label>
       <Composer
         label="Your status"
+        draftName="status"
         sendLabel="Post status"
         maxLength={MAX_STATUS_LENGTH}
         onSend={(text) => post({ text, episodeId: episode?.episodeId })}

@@ -4,6 +4,7 @@ import { CONTROL_HEIGHT, RADIUS, SPACE } from '@/constants/metrics';
 import { TYPE_SCALE } from '@/constants/typography';
 import { describeError } from '@/hooks/notices';
 import { usePalette } from '@/hooks/use-palette';
+import DiscardGuard from './DiscardGuard';
 import IconButton from './IconButton';
 import Label from './Label';
 
@@ -28,6 +29,8 @@ interface ComposerProps {
   canSendEmpty?: boolean;
   /** Told whether the box holds text that closing it would lose. */
   onDraftChange?(hasDraft: boolean): void;
+  /** For a box on a page: names what Back asks about before it drops it, such as "post". */
+  draftName?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
 }
@@ -41,6 +44,7 @@ export default function Composer(props: ComposerProps): ReactNode {
     sendLabel = 'Send',
     canSendEmpty,
     onDraftChange,
+    draftName,
     leading,
     trailing,
   } = props;
@@ -106,6 +110,9 @@ export default function Composer(props: ComposerProps): ReactNode {
           onPress={() => void send()}
         />
       </View>
+      {draftName !== undefined && (
+        <DiscardGuard what={draftName} hasChanges={!isSending && (hasDraft || canSendEmpty === true)} />
+      )}
     </View>
   );
 }

@@ -1,26 +1,24 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
-import ConfirmDialog from './ConfirmDialog';
+import DiscardDialog from './DiscardDialog';
 
 interface DiscardGuardProps {
+  what: string;
   hasChanges: boolean;
 }
 
 /** Asks before Back or a swipe closes a page that holds unsaved changes. */
-export default function DiscardGuard({ hasChanges }: DiscardGuardProps): ReactNode {
+export default function DiscardGuard({ what, hasChanges }: DiscardGuardProps): ReactNode {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
   usePreventRemove(hasChanges, ({ data }) => setLeaving(data.action));
   if (!leaving) return null;
   return (
-    <ConfirmDialog
-      destructive
-      title="Discard your changes?"
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
-      onConfirm={() => navigation.dispatch(leaving)}
-      onCancel={() => setLeaving(undefined)}
+    <DiscardDialog
+      what={what}
+      onDiscard={() => navigation.dispatch(leaving)}
+      onKeep={() => setLeaving(undefined)}
     />
   );
 }

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { describeError } from '@/hooks/notices';
+import { RefusalError } from '@/types/refusal';
 import NeedsConnection from './NeedsConnection';
+import { goBack } from './PageHeader';
 import Spinner from './Spinner';
 import StateMessage from './StateMessage';
 
@@ -16,11 +18,26 @@ interface QueryViewProps<Data> {
   children(data: Data): ReactNode;
 }
 
+/** Trying again cannot help with a mistyped address, or with something that has been removed. */
+function isMissing(error: unknown): boolean {
+  return error instanceof RefusalError && (error.code === 'not_found' || error.field === 'id');
+}
+
 /** Shows the data if there is any, even old; otherwise why there is none. */
 export default function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactNode {
   if (query.data !== undefined) return children(query.data);
   if (query.isPaused) return <NeedsConnection />;
   if (!query.error) return <Spinner />;
+  if (isMissing(query.error)) {
+    return (
+      <StateMessage
+        icon="map-marker-question"
+        title="This is not here"
+        detail="It may have been removed, or the link is incomplete."
+        action={{ label: 'Go back', onPress: goBack }}
+      />
+    );
+  }
   const retry = { label: 'Try again', onPress: () => void query.refetch() };
   return (
     <StateMessage

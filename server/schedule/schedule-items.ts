@@ -1,5 +1,6 @@
 import { toInstant } from '@/rules/time';
 import type { ServerContext } from '@/server/context';
+import { inChunks } from '@/server/db/portable';
 import type { Db } from '@/server/db/schema';
 import type { ScheduleItem } from '@/types/schedule';
 import type { Occurrence } from './occurrences';
@@ -45,6 +46,26 @@ async function readFollowing(db: Db, userId: string): Promise<Map<string, Follow
   );
 }
 
+type Group = [Occurrence, ...Occurrence[]];
+
+/** Which episodes the viewer has completed, among the rows that have more than one to choose from. */
+async function readCompleted(db: Db, userId: string, groups: Group[]): Promise<Set<string>> {
+  const ids = groups.flatMap((group) =>
+    group.length > 1 ? group.flatMap((one) => one.episodeId ?? []) : [],
+  );
+  const completed = new Set<string>();
+  for (const chunk of inChunks(ids)) {
+    const rows = await db
+      .selectFrom('progress')
+      .select('episodeId')
+      .where((row) => row.and({ userId, completed: 1 }))
+      .where('episodeId', 'in', chunk)
+      .execute();
+    for (const { episodeId } of rows) completed.add(episodeId);
+  }
+  return completed;
+}
+
 /** Joins episodes that come out together into one row, and adds the viewer's standing with the title. */
 export async function toScheduleItems(
   context: ServerContext,
@@ -52,13 +73,15 @@ export async function toScheduleItems(
   occurrences: Occurrence[],
 ): Promise<ScheduleItem[]> {
   const following = await readFollowing(context.db, userId);
-  const groups = new Map<string, [Occurrence, ...Occurrence[]]>();
+  const groups = new Map<string, Group>();
   for (const one of occurrences) {
     const key = `${one.titleId} ${one.audio} ${one.airsAt} ${one.state} ${one.movedTo}`;
     if (!groups.get(key)?.push(one)) groups.set(key, [one]);
   }
+  const completed = await readCompleted(context.db, userId, [...groups.values()]);
   return [...groups.values()].map((group) => {
-    const [{ titleId, titleName, coverKey, episodeCount, audio, airsAt, state, movedTo, episodeId }] = group;
+    const [{ titleId, titleName, coverKey, episodeCount, audio, airsAt, state, movedTo }] = group;
+    const { episodeId } = group.find((one) => !completed.has(one.episodeId ?? '')) ?? group[0];
     const episodes = group.flatMap((one) => one.episode ?? []);
     const { libraryStatus, notify, behind } = following.get(titleId) ?? NOT_FOLLOWED;
     return {

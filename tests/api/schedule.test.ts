@@ -108,6 +108,19 @@ test('due at 15:00 and playable at 17:00 is one alert, at 17:00', async () => {
   ]);
 });
 
+test('a row of several episodes offers the first that the viewer has not completed', async () => {
+  const { title, viewer, week } = await followedShow();
+  await publishBare(server.context, title.id, [1, 2]);
+  const [first, second] = (await viewer.get(`/titles/${title.id}`)).episodes;
+  const complete = ({ id }: { id: string }) =>
+    viewer.put(`/progress/${id}`, { positionSec: 1440, updatedAt: '2027-01-04T00:00:00Z' });
+  expect(await week('2027-01-04')).toMatchObject([{ episodes: [1, 2], episodeId: first.id }]);
+  await complete(first);
+  expect(await week('2027-01-04')).toMatchObject([{ episodeId: second.id }]);
+  await complete(second);
+  expect(await week('2027-01-04')).toMatchObject([{ episodeId: first.id }]);
+});
+
 test('media added early is listed, waits through a delay, and then goes live by itself', async () => {
   const { title, viewer, week, importRows } = await followedShow(FRIDAYS);
   await importRows('1,2027-01-08T15:00Z');

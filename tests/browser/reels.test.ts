@@ -41,7 +41,7 @@ it('creates a reel, sees it go live, plays, likes, comments on and shares it', a
   await page.getByText('The episode ends at 1:10.').waitFor();
   await field(page, 'End').fill('0:25');
   await button(page, 'Back').click();
-  await button(page, 'Keep').click();
+  await button(page, 'Keep editing').click();
   await button(page, 'Play preview').click();
   await expect.poll(() => episodeTimeOn(page)).toBeGreaterThan(20.2);
   await button(page, 'Post reel').click();
@@ -153,4 +153,12 @@ it('plays only the reel on screen, loads the next, and stops for another tab or 
   const [report] = (await staff.get('/staff/reports')).items;
   await staff.post(`/staff/reports/${report.id}`, { action: 'remove' });
   await expect.poll(() => clipsOn(page)).toEqual(showing(22));
+
+  // Removing a reel that was already passed leaves the viewer on the same one.
+  const pageOf22 = await shownReel(22).elementHandle();
+  const earlier = await viewer.post('/reports', { targetType: 'reel', targetId: order[3], reason: 'spam' });
+  await staff.post(`/staff/reports/${earlier.id}`, { action: 'remove' });
+  await pageOf22!.waitForElementState('hidden');
+  await expect.poll(() => clipsOn(page)).toEqual(showing(22));
+  await expect.poll(() => topOf(22)).toBeCloseTo(top, 0);
 });

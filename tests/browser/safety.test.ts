@@ -103,7 +103,7 @@ test('a report needs a reason, and its note is never lost without a question', a
   await page.getByText('Choose a reason.').waitFor();
   await page.getByText('Use at most 1000 characters.').waitFor();
   await button(page, 'Cancel').click();
-  await button(page, 'Keep').click();
+  await button(page, 'Keep editing').click();
   expect(await note.inputValue()).toHaveLength(1001);
 
   await note.fill('Sells things');

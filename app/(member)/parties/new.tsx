@@ -5,6 +5,7 @@ import FormPart from '@/components/parties/FormPart';
 import StartPicker from '@/components/parties/StartPicker';
 import EpisodePicker from '@/components/titles/EpisodePicker';
 import Button from '@/components/ui/Button';
+import DiscardGuard from '@/components/ui/DiscardGuard';
 import Label from '@/components/ui/Label';
 import Page from '@/components/ui/Page';
 import { usePartyForm } from '@/hooks/use-parties';
@@ -12,14 +13,14 @@ import type { PartyPlan } from '@/types/parties';
 
 export default function NewPartyPage(): ReactNode {
   const given = useLocalSearchParams<{ episodeId?: string; episodeName?: string }>();
-  const { form, submit, isSubmitting } = usePartyForm(given.episodeId);
+  const { form, submit, isSubmitting, hasChanges } = usePartyForm(given.episodeId);
   const { errors } = form.formState;
   const [picking, setPicking] = useState<'guestId' | 'episodeId'>();
   const [names, setNames] = useState<Partial<PartyPlan>>({ episodeId: given.episodeName });
   const stopPicking = (): void => setPicking(undefined);
 
   function choose(field: keyof PartyPlan, value: string, name?: string): void {
-    form.setValue(field, value, { shouldValidate: form.formState.isSubmitted });
+    form.setValue(field, value, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
     setNames({ ...names, [field]: name });
     stopPicking();
   }
@@ -49,6 +50,7 @@ export default function NewPartyPage(): ReactNode {
         You host, so you play, pause and seek for both. You can both join from 10 minutes before the start.
       </Label>
       <Button label="Invite" busy={isSubmitting} onPress={submit} />
+      <DiscardGuard what="party" hasChanges={hasChanges} />
       {picking === 'guestId' && (
         <FriendPicker
           title="Watch with"

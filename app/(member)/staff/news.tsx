@@ -1,5 +1,6 @@
-import { Redirect, router } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import StaffOnly from '@/components/account/StaffOnly';
 import ArticleList from '@/components/news/ArticleList';
 import IconButton from '@/components/ui/IconButton';
 import Page from '@/components/ui/Page';
@@ -9,13 +10,17 @@ const writeArticle = (): void => router.push('/staff/article');
 
 export default function ManageNewsPage(): ReactNode {
   const isStaff = useAccount((account) => account.role === 'staff');
-  if (!isStaff) return <Redirect href="/news" />;
   return (
-    <Page title="Manage news" actions={<IconButton icon="plus" label="New article" onPress={writeArticle} />}>
-      <ArticleList
-        whenEmpty={{ action: { label: 'Write the first article', onPress: writeArticle } }}
-        onOpen={(id) => router.push({ pathname: '/staff/article', params: { id } })}
-      />
+    <Page
+      title="Manage news"
+      actions={isStaff && <IconButton icon="plus" label="New article" onPress={writeArticle} />}
+    >
+      <StaffOnly>
+        <ArticleList
+          whenEmpty={{ action: { label: 'Write the first article', onPress: writeArticle } }}
+          onOpen={(id) => router.push({ pathname: '/staff/article', params: { id } })}
+        />
+      </StaffOnly>
     </Page>
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import ConfirmDialog from '@/components/ui/ConfirmDialog';
+import ConfirmDialog from './ConfirmDialog';
 
 interface DiscardDialogProps {
-  what: 'reel' | 'comment';
+  /** Completes "Discard this …?" */
+  what: string;
   onDiscard(): void;
   onKeep(): void;
 }
@@ -12,8 +13,8 @@ export default function DiscardDialog({ what, onDiscard, onKeep }: DiscardDialog
     <ConfirmDialog
       destructive
       title={`Discard this ${what}?`}
-      detail="What you typed has not been posted."
-      cancelLabel="Keep"
+      detail="What you entered will be lost."
+      cancelLabel="Keep editing"
       confirmLabel="Discard"
       onConfirm={onDiscard}
       onCancel={onKeep}
