@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import GestureRoot from '@/components/root/GestureRoot';
 import Notices from '@/components/root/Notices';
 import SystemBars from '@/components/root/SystemBars';
 import { useAppStart } from '@/hooks/use-app-start';
@@ -19,7 +19,7 @@ export default function AppRoot(): ReactNode {
   if (!isReady) return null;
   return (
     <PaletteContext value={palette}>
-      <GestureHandlerRootView style={styles.root}>
+      <GestureRoot style={styles.root}>
         <SystemBars />
         <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.page } }}>
           <Stack.Protected guard={stage === 'member'}>
@@ -35,7 +35,7 @@ export default function AppRoot(): ReactNode {
           </Stack.Protected>
         </Stack>
         <Notices />
-      </GestureHandlerRootView>
+      </GestureRoot>
     </PaletteContext>
   );
 }

@@ -36,3 +36,7 @@ export function showError(error: unknown): void {
   if (!isExpected(error)) reportError(error);
   show({ type: 'failure', text1: describeError(error), visibilityTime: 5000 });
 }
+
+export function showUnreachable(): void {
+  showError(new UnreachableError());
+}

@@ -3,16 +3,18 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
+import { slimFonts } from './web-fonts.mjs';
 
 const FOLDER = 'dist/web';
 // The two top levels save a few percent more and take many times longer.
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
 
+await slimFonts(FOLDER);
+
 // The service worker lets the app open offline. A new build takes over at the next load.
 await generateSW({
   globDirectory: FOLDER,
-  globPatterns: ['**/*.{js,css,html,ttf}'],
-  globIgnores: [],
+  globPatterns: ['**/*.{js,css,html,woff2}'],
   swDest: join(FOLDER, 'sw.js'),
   maximumFileSizeToCacheInBytes: 20_000_000,
   navigateFallback: '/index.html',
@@ -23,9 +25,7 @@ await generateSW({
   sourcemap: false,
 });
 
-const names = (await readdir(FOLDER, { recursive: true })).filter((name) =>
-  /\.(js|css|html|ttf)$/.test(name),
-);
+const names = (await readdir(FOLDER, { recursive: true })).filter((name) => /\.(js|css|html)$/.test(name));
 await Promise.all(
   names.map(async (name) => {
     const path = join(FOLDER, name);

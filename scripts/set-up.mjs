@@ -1,18 +1,17 @@
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { existsSync, mkdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { appSourceFiles } from './app-sources.js';
 
-const APP_SOURCES = [
-  'app',
-  'assets',
-  'components',
-  'constants',
-  'hooks',
-  'rules',
-  'services',
-  'store',
-  'types',
+const BUILD_SETTINGS = [
+  'app.json',
+  'babel.config.js',
+  'entry.ts',
+  'metro.config.js',
+  'package-lock.json',
+  'scripts/finish-web.mjs',
+  'scripts/icon-glyphs.js',
+  'scripts/web-fonts.mjs',
 ];
 
 export function run(command, env = {}) {
@@ -36,19 +35,9 @@ export function ensurePackages() {
 }
 
 function fingerprintOfApp() {
-  const inFolders = APP_SOURCES.flatMap((folder) =>
-    readdirSync(folder, { recursive: true }).map((name) => join(folder, name)),
-  );
   const hash = createHash('sha256');
-  for (const path of [
-    ...inFolders,
-    'app.json',
-    'entry.ts',
-    'package-lock.json',
-    'scripts/finish-web.mjs',
-  ].sort()) {
-    if (statSync(path).isFile()) hash.update(path).update(readFileSync(path));
-  }
+  for (const path of [...appSourceFiles(), ...BUILD_SETTINGS].sort())
+    hash.update(path).update(readFileSync(path));
   return hash.update(publicSettings()).digest('hex');
 }
 

@@ -2,10 +2,9 @@ import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { Platform } from 'react-native';
-import PartyPlayer from '@/components/parties/PartyPlayer';
+import Deferred, { usePartsFetchedAhead } from '@/components/deferred/Deferred';
 import { useFullPlayer } from '@/hooks/use-full-player';
 import { closePlayer, usePlayerState } from '@/store/player-store';
-import EpisodePlayer from './EpisodePlayer';
 
 /** Mounted once above every page, so that the video carries on while the viewer moves around. */
 export default function PlayerLayer(): ReactNode {
@@ -15,16 +14,21 @@ export default function PlayerLayer(): ReactNode {
   useFullPlayer(isFull);
   // Signing out ends the viewing.
   useEffect(() => closePlayer, []);
+  usePartsFetchedAhead();
   if (!request) return null;
   return (
     <>
       {isFull && <StatusBar hidden />}
       {isFull && Platform.OS === 'android' && <NavigationBar hidden />}
-      {request.party ? (
-        <PartyPlayer key={request.serial} request={request} party={request.party} isMini={isMini} />
-      ) : (
-        <EpisodePlayer key={request.serial} request={request} isMini={isMini} />
-      )}
+      <Deferred onUnavailable={closePlayer}>
+        {({ EpisodePlayer, PartyPlayer }) =>
+          request.party ? (
+            <PartyPlayer key={request.serial} request={request} party={request.party} isMini={isMini} />
+          ) : (
+            <EpisodePlayer key={request.serial} request={request} isMini={isMini} />
+          )
+        }
+      </Deferred>
     </>
   );
 }

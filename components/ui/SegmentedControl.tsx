@@ -1,10 +1,11 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Animated, Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { CONTROL_HEIGHT, RADIUS } from '@/constants/metrics';
 import { usePalette } from '@/hooks/use-palette';
 import Label from './Label';
 import Touchable from './Touchable';
+
+const SLIDE = { duration: 180, useNativeDriver: Platform.OS !== 'web' };
 
 export interface Segment<Value> {
   value: Value;
@@ -34,9 +35,9 @@ export default function SegmentedControl<Value extends string | number>({
   const [trackWidth, setTrackWidth] = useState(0);
   const width = trackWidth / segments.length;
   const index = segments.findIndex((segment) => segment.value === value);
-  const place = useSharedValue(index);
-  useEffect(() => place.set(withTiming(index, { duration: 180 })), [index, place]);
-  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: place.get() * width }] }));
+  const [place] = useState(() => new Animated.Value(index));
+  useEffect(() => Animated.timing(place, { ...SLIDE, toValue: index }).start(), [index, place]);
+  const slide = { transform: [{ translateX: Animated.multiply(place, width) }] };
   return (
     <View
       role="radiogroup"

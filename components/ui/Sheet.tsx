@@ -1,63 +1,19 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GUTTER, RADIUS, SPACE } from '@/constants/metrics';
-import { usePalette } from '@/hooks/use-palette';
-import IconButton from './IconButton';
-import Label from './Label';
-import Overlay from './Overlay';
-
-interface SheetProps {
-  title: string;
-  onClose(): void;
-  children: ReactNode;
-}
+import { StyleSheet, View } from 'react-native';
+import Deferred from '@/components/deferred/Deferred';
+import type { SheetProps } from './SheetPanel';
 
 /** Open for as long as it is rendered. */
-export default function Sheet({ title, onClose, children }: SheetProps): ReactNode {
-  const palette = usePalette();
-  const { bottom, left, right } = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+export default function Sheet(props: SheetProps): ReactNode {
+  // A query tells its owner only of changes to fields that were read, so the content must render from the start.
+  const unseen = <View style={styles.unseen}>{props.children}</View>;
   return (
-    <Overlay label={title} onClose={onClose}>
-      <GestureHandlerRootView style={[styles.fill, { backgroundColor: palette.scrim }]}>
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <BottomSheet
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          enablePanDownToClose
-          onClose={onClose}
-          maxDynamicContentSize={height * 0.85}
-          handleComponent={null}
-          backgroundComponent={null}
-          style={[styles.sheet, { backgroundColor: palette.page }]}
-        >
-          <BottomSheetScrollView
-            contentContainerStyle={{
-              paddingBottom: bottom + SPACE.sm,
-              paddingLeft: left,
-              paddingRight: right,
-            }}
-          >
-            <View style={styles.header}>
-              <Label role="heading" size="shelf" style={styles.fill}>
-                {title}
-              </Label>
-              <IconButton icon="close" label="Close" onPress={onClose} />
-            </View>
-            {children}
-          </BottomSheetScrollView>
-        </BottomSheet>
-      </GestureHandlerRootView>
-    </Overlay>
+    <Deferred fallback={unseen} onUnavailable={props.onClose}>
+      {({ SheetPanel }) => <SheetPanel {...props} />}
+    </Deferred>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  sheet: { borderTopLeftRadius: RADIUS.dialog, borderTopRightRadius: RADIUS.dialog },
-  header: { flexDirection: 'row', alignItems: 'center', padding: SPACE.sm, paddingLeft: GUTTER },
+  unseen: { display: 'none' },
 });
