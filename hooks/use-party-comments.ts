@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useMemo, useRef, useState } from 'react';
 import { fetchPartyComments, postPartyComment } from '@/services/parties-api';
 import { partyCommented, type PartyComment } from '@/types/parties';
+import { contentRemoved } from '@/types/reports';
 import { usePagedQuery, type PagedQuery } from './use-paged-query';
 import { useServerEvent } from './use-server-event';
 
@@ -26,11 +27,16 @@ export function usePartyComments(partyId: string, isJoined: boolean): PartyComme
   const [arrived, setArrived] = useState<PartyComment[]>([]);
   const add = (comment: PartyComment): void => setArrived((before) => [comment, ...before]);
   useServerEvent(partyCommented, (comment) => comment.partyId === partyId && add(comment));
+  const [removedIds, setRemovedIds] = useState<string[]>([]);
+  useServerEvent(contentRemoved, ({ targetType, targetId }) => {
+    if (targetType === 'comment') setRemovedIds((before) => [...before, targetId]);
+  });
 
   const items = useMemo(() => {
     const byId = new Map([...arrived, ...(earlier.data ?? [])].map((comment) => [comment.id, comment]));
+    for (const id of removedIds) byId.delete(id);
     return [...byId.values()].sort((a, b) => b.createdAt.localeCompare(a.createdAt));
-  }, [arrived, earlier.data]);
+  }, [arrived, earlier.data, removedIds]);
 
   // Sending the same text again after a lost answer reuses its id, and so cannot double it.
   const unanswered = useRef<{ text: string; clientId: string }>(undefined);

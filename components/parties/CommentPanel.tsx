@@ -18,6 +18,7 @@ import { usePalette } from '@/hooks/use-palette';
 import type { PartyComments } from '@/hooks/use-party-comments';
 import type { Member } from '@/types/accounts';
 import { MAX_PARTY_COMMENT_LENGTH } from '@/types/parties';
+import type { ReportTarget } from '@/types/reports';
 import CommentLine from './CommentLine';
 
 interface CommentPanelProps {
@@ -33,7 +34,7 @@ export default function CommentPanel({ friend, comments, isShown, onClose }: Com
   const { page } = usePalette();
   const { width, height } = useWindowDimensions();
   const { top, right, bottom } = useSafeAreaInsets();
-  const [isReporting, setReporting] = useState(false);
+  const [reported, setReported] = useState<ReportTarget>();
   useEffect(() => (isShown ? Keyboard.dismiss : undefined), [isShown]);
   const { items, earlier } = comments;
   const shape = width > height ? [styles.beside, { paddingTop: top }] : { height: height * 0.36 };
@@ -52,7 +53,7 @@ export default function CommentPanel({ friend, comments, isShown, onClose }: Com
           <IconButton
             icon="flag-outline"
             label={`Report ${friend.username}`}
-            onPress={() => setReporting(true)}
+            onPress={() => setReported({ targetType: 'user', targetId: friend.id })}
           />
           <IconButton icon="close" label="Close comments" onPress={onClose} />
         </View>
@@ -66,7 +67,20 @@ export default function CommentPanel({ friend, comments, isShown, onClose }: Com
             inverted
             data={items}
             keyExtractor={(comment) => comment.id}
-            renderItem={({ item }) => <CommentLine comment={item} friend={friend} />}
+            renderItem={({ item }) => (
+              <View style={styles.line}>
+                <View style={styles.fill}>
+                  <CommentLine comment={item} friend={friend} />
+                </View>
+                {item.userId === friend.id && (
+                  <IconButton
+                    icon="flag-outline"
+                    label={`Report comment: ${item.text}`}
+                    onPress={() => setReported({ targetType: 'comment', targetId: item.id })}
+                  />
+                )}
+              </View>
+            )}
             onEndReached={() => void (earlier.hasNextPage && !earlier.isFetching && earlier.fetchNextPage())}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.lines}
@@ -75,12 +89,7 @@ export default function CommentPanel({ friend, comments, isShown, onClose }: Com
         )}
         <Composer label="Comment" maxLength={MAX_PARTY_COMMENT_LENGTH} onSend={comments.send} />
       </View>
-      {isReporting && (
-        <ReportSheet
-          target={{ targetType: 'user', targetId: friend.id }}
-          onClose={() => setReporting(false)}
-        />
-      )}
+      {reported && <ReportSheet target={reported} onClose={() => setReported(undefined)} />}
     </KeyboardAvoidingView>
   );
 }
@@ -92,5 +101,7 @@ const styles = StyleSheet.create({
   beside: { flexGrow: 1, alignSelf: 'flex-end', width: '40%', maxWidth: 400 },
   heading: { flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER, paddingRight: SPACE.xs },
   fill: { flex: 1 },
+  // The flags line up with the heading's buttons.
+  line: { flexDirection: 'row', alignItems: 'center', marginRight: SPACE.xs - GUTTER },
   lines: { gap: SPACE.sm, paddingHorizontal: GUTTER, paddingVertical: SPACE.xs },
 });

@@ -11,16 +11,6 @@ import { report } from './reportable-posts';
 import type { TestServer } from './server';
 import { makeVideo } from './video';
 
-/** The tables that `ACTIVITIES` must fill. With 'all', that is every table that references users, new ones too. */
-// prettier-ignore
-export const REQUIRED_TABLES: string[] | 'all' = [
-  'sessions', 'friendships', 'blocks', 'presences', 'reports',
-  'progress', 'watchDays', 'titleBookmarks', 'caughtUpTitles', 'libraryEntries', 'alerts', 'calendarLinks',
-  'chats', 'chatMembers', 'messages', 'reels', 'reelInteractions', 'reelComments',
-  'statuses', 'clans', 'clanMembers', 'clanExpulsions', 'clanPosts', 'calls',
-  'parties', 'partyComments',
-];
-
 export interface Life {
   server: TestServer;
   /** A member of staff, so that they can also fill what only staff can. */
@@ -104,7 +94,8 @@ async function holdParties({ server, user, friend, episode, words }: Life): Prom
   const { id } = await friend.post('/parties', { ...plan, guestId: user.id });
   await user.post('/parties/invitations/collect');
   const socket = await seat(user, id);
-  await socket.tell('comment', { clientId: '1', text: words });
+  const comment = await socket.tell('comment', { clientId: '1', text: words });
+  await report(friend, { targetType: 'comment', targetId: comment.id });
 }
 
 async function call({ user, friend, words }: Life): Promise<void> {
@@ -116,6 +107,11 @@ async function call({ user, friend, words }: Life): Promise<void> {
     sdp: words,
   });
   await answering.emitWithAck('call:answer', { callId, sdp: 'answer' });
+}
+
+/** An article is the service's own and stays, so it holds none of the user's words. */
+async function publishNews({ user }: Life): Promise<void> {
+  await user.post('/staff/news', { headline: 'Season two', body: 'It is coming.' });
 }
 
 async function moderate({ user, friend, words }: Life): Promise<void> {
@@ -136,6 +132,7 @@ export const ACTIVITIES: ((life: Life) => Promise<void>)[] = [
   postReels,
   joinClans,
   holdParties,
+  publishNews,
   moderate,
   call,
 ];

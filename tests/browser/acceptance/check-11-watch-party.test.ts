@@ -88,7 +88,7 @@ test('acceptance check 11: the host pauses at 05:00, and the guest pauses within
   await expect.poll(() => video(visiting)).toMatchObject({ paused: true });
 });
 
-test('live comments show over the video, are kept for a rejoin, and their author can be reported', async () => {
+test('live comments show over the video, are kept for a rejoin, and can be reported and removed', async () => {
   const party = await newParty(server, { episodeId });
   const [hosting, visiting] = await bothJoin(party);
   await hosting.getByRole('slider').fill('75');
@@ -108,6 +108,13 @@ test('live comments show over the video, are kept for a rejoin, and their author
   await join(visiting);
   await comment.waitFor();
   await button(visiting, 'Comments').click();
+  await button(visiting, 'Report comment: look up').click();
+  await visiting.getByRole('radio', { name: 'Spam' }).click();
+  await button(visiting, 'Send report').click();
+  const staff = await server.signUpStaff();
+  await expect.poll(async () => (await staff.get('/staff/reports')).items).toHaveLength(1);
+  await staff.post(`/staff/reports/${(await staff.get('/staff/reports')).items[0].id}`, { action: 'remove' });
+  for (const page of [hosting, visiting]) await expect.poll(() => page.getByText('look up').count()).toBe(0);
   await button(visiting, `Report ${party.host.username}`).click();
   await visiting.getByText('Report this').waitFor();
 
