@@ -8,13 +8,19 @@ import {
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { SECOND_MS } from '@/rules/time';
-import { stopVoiceNote } from '@/store/voice-store';
+import { usePlayerState } from '@/store/player-store';
+import { stopVoiceNote, useVoiceState } from '@/store/voice-store';
 import { MAX_VOICE_SEC } from '@/types/chats';
 import { showError, showNotice } from './notices';
 
 const SPEECH: RecordingOptions = { ...RecordingPresets.HIGH_QUALITY, numberOfChannels: 1, bitRate: 64_000 };
 const SHORTEST_MS = 600;
 const TICK_MS = 200;
+/** On iOS a video that pauses resets the audio session a moment later, which would end a recording. */
+const VIDEO_SETTLES_MS = 300;
+
+const isHeld = (): boolean => useVoiceState.getState().isMicrophoneHeld === true;
+const setHeld = (isMicrophoneHeld: boolean): void => useVoiceState.setState({ isMicrophoneHeld });
 
 export interface Recording {
   uri: string;
@@ -35,7 +41,6 @@ export function useVoiceRecorder(onRecorded: (recording: Recording) => Promise<v
   const recorder = useAudioRecorder(SPEECH);
   const [elapsedSec, setElapsedSec] = useState<number>();
   const [isDenied, setDenied] = useState(false);
-  const isHeld = useRef(false);
   const startedAt = useRef<number>(undefined);
   // Starting takes a moment, and the finger may lift meanwhile: each step waits for the one before.
   const lastStep = useRef(Promise.resolve());
@@ -45,8 +50,10 @@ export function useVoiceRecorder(onRecorded: (recording: Recording) => Promise<v
   async function begin(): Promise<void> {
     const { granted } = await requestRecordingPermissionsAsync();
     if (!granted) return setDenied(true);
-    if (!isHeld.current) return showNotice('Hold the microphone to record.');
+    if (!isHeld()) return showNotice('Hold the microphone to record.');
     await stopVoiceNote();
+    if (usePlayerState.getState().request)
+      await new Promise((resolve) => setTimeout(resolve, VIDEO_SETTLES_MS));
     await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true, interruptionMode: 'doNotMix' });
     // Given options again, iOS starts a new file.
     await recorder.prepareToRecordAsync(SPEECH);
@@ -75,7 +82,7 @@ export function useVoiceRecorder(onRecorded: (recording: Recording) => Promise<v
   }
 
   function release(outcome: 'send' | 'cancel'): void {
-    isHeld.current = false;
+    setHeld(false);
     inTurn(() => finish(outcome));
   }
 
@@ -98,7 +105,7 @@ export function useVoiceRecorder(onRecorded: (recording: Recording) => Promise<v
 
   // On a phone the recorder is released with the screen, and stopping it then throws.
   const abandon = useEffectEvent(() => {
-    isHeld.current = false;
+    setHeld(false);
     inTurn(() => finish('cancel').catch(() => undefined));
   });
   useEffect(() => () => abandon(), []);
@@ -108,8 +115,8 @@ export function useVoiceRecorder(onRecorded: (recording: Recording) => Promise<v
     isDenied,
     dismissDenial: () => setDenied(false),
     hold() {
-      if (isHeld.current) return;
-      isHeld.current = true;
+      if (isHeld()) return;
+      setHeld(true);
       inTurn(begin);
     },
     release,

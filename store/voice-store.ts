@@ -11,7 +11,7 @@ export interface VoicePlayback {
 }
 
 /** The one voice note that is open. It outlives its screen, and the app going to the background. */
-export const useVoiceState = create<{ playback?: VoicePlayback }>(() => ({}));
+export const useVoiceState = create<{ playback?: VoicePlayback; isMicrophoneHeld?: boolean }>(() => ({}));
 
 export interface VoiceNote {
   messageId: string;
@@ -26,6 +26,10 @@ export function stopVoiceNote(): Promise<void> {
   lastSerial++;
   useVoiceState.setState({ playback: undefined });
   return voicePlayer.stop().catch(reportError);
+}
+
+export function pauseVoiceNote(): void {
+  if (useVoiceState.getState().playback?.state === 'playing') voicePlayer.pause().catch(reportError);
 }
 
 async function start({ messageId, title, fetchUrl, onError }: VoiceNote): Promise<void> {

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { PALETTES } from '@/constants/palette';
 import { PaletteContext } from '@/hooks/use-palette';
 import type { Playback } from '@/hooks/use-playback';
+import { useTurnsWithVoice } from '@/hooks/use-turns-with-voice';
 import FullOverlay from './FullOverlay';
 import MiniStrip from './MiniStrip';
 import PlayerFrame from './PlayerFrame';
@@ -28,6 +29,7 @@ export default function PlayerView({ playback, isMini, renderStrip, children }: 
       )}
     </>
   );
+  useTurnsWithVoice(playback);
   return (
     <PlayerFrame isMini={isMini} picture={picture}>
       {isMini ? (

@@ -1,6 +1,7 @@
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { usePauseOutOfSight } from '@/hooks/use-pause-out-of-sight';
 import type { VideoSurfaceProps } from '@/types/video-surface';
 
 const ARRIVED_WITHIN_SEC = 1.5;
@@ -14,6 +15,7 @@ export default function VideoSurface(props: VideoSurfaceProps): ReactNode {
     created.preservesPitch = true;
   });
   const [isFloating, setFloating] = useState(false);
+  usePauseOutOfSight(player, isFloating);
   // Until the player gets to where it was sent, its clock shows the old position or zero.
   const trip = useRef<{ toSec: number; stage: 'replacing' | 'landing' | 'seeking' }>(undefined);
   const order = useRef({ isPaused, at: 0 });

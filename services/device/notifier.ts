@@ -26,7 +26,7 @@ async function openChannels(): Promise<void> {
   for (const [topic, name] of Object.entries(CHANNEL_NAMES))
     await Notifications.setNotificationChannelAsync(topic, { name, importance: HIGH });
   await Notifications.setNotificationChannelAsync(QUIET_CHANNEL, {
-    name: 'After a reminder',
+    name: 'Silent notices',
     importance: LOW,
   });
 }

@@ -31,17 +31,24 @@ const remindedAt = (times: number[]) =>
   waitFor(() => expect(tray.scheduled.map(({ trigger }) => trigger.date)).toEqual(times));
 const SOONEST_60 = range(2, 61).map(timeOf);
 
+const importSchedule = (times: [episode: number, at: number][]) =>
+  server.ask(
+    'importSchedule',
+    times.map(([episode, at]) => ({ externalId: 1, episode, airsAt: toInstant(at) })),
+  );
+
 let account, titleId, client;
 beforeAll(async () => {
   await chooseServer(server.url);
   await signUp(NEWCOMER);
   account = sessionState.getState().account;
-  titleId = (await call('GET', '/titles')).items[0].id;
+  titleId = (await server.ask('addTitle', { externalId: 1, name: 'Night Flight', status: 'airing' })).id;
+  await server.ask('publish', titleId, 1);
   await call('PUT', `/library/${titleId}`, { status: 'watching' });
   await pushGateway.register('local');
-  server.importSchedule(range(2, 62).map((episode) => [episode, toInstant(timeOf(episode))]));
+  await importSchedule(range(2, 62).map((episode) => [episode, timeOf(episode)]));
   client = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
-}, 120_000);
+});
 
 function openApp() {
   const wrapper = ({ children }) => (
@@ -88,7 +95,7 @@ test('a delay withdraws the old reminder and sets one for the new time', async (
   openApp();
   await redoReminders(account.id);
   const delayedTo = timeOf(3.5);
-  server.importSchedule([[3, toInstant(delayedTo)]]);
+  await importSchedule([[3, delayedTo]]);
   act(() => void socket.emit('schedule:changed', {}));
   await remindedAt(SOONEST_60.map((time) => (time === timeOf(3) ? delayedTo : time)));
 });
@@ -99,7 +106,7 @@ test('an alert is silent within 10 minutes of its reminder, and rings after that
     [4, 11, true],
   ] as const) {
     await redoReminders(account.id);
-    server.addEpisode(episode, '--release-at', toInstant(START));
+    await server.ask('publish', titleId, episode);
     await withDeviceClockAt(timeOf(episode) + minutesLate * MINUTE_MS, async () => {
       // Publishing also changes the schedule, and the new plan must not forget what has fired.
       await redoReminders(account.id);

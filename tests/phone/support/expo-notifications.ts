@@ -1,7 +1,8 @@
 const tapListeners = new Set<(response: object) => void>();
 
-/** The system's side of notifications, with permission given. */
+/** The system's side of notifications. */
 export const tray = {
+  permission: { granted: true, canAskAgain: true, status: 'granted' },
   shown: [],
   /** Waiting for their dates. */
   scheduled: [],
@@ -16,7 +17,7 @@ export const tray = {
 const done = async () => undefined;
 export const AndroidImportance = { LOW: 4, HIGH: 6 };
 export const SchedulableTriggerInputTypes = { DATE: 'date' };
-export const getPermissionsAsync = async () => ({ granted: true, canAskAgain: true, status: 'granted' });
+export const getPermissionsAsync = async () => tray.permission;
 export const scheduleNotificationAsync = async (request) =>
   void (request.trigger?.type === 'date' ? tray.scheduled : tray.shown).push(request);
 export const cancelAllScheduledNotificationsAsync = async () => void (tray.scheduled = []);

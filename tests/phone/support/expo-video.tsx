@@ -21,8 +21,10 @@ function createPlayer() {
     },
     async replaceAsync(source) {
       Object.assign(player, { source, currentTime: 0, status: 'readyToPlay' });
-      for (const [name, listener] of listeners)
-        if (name === 'statusChange') listener({ status: player.status });
+      player.emit('statusChange', { status: player.status });
+    },
+    emit(event: string, payload: object) {
+      for (const [name, listener] of [...listeners]) if (name === event) listener(payload);
     },
   };
   players.push(player);
@@ -30,4 +32,4 @@ function createPlayer() {
 }
 
 export const useVideoPlayer = () => useState(createPlayer)[0];
-export const VideoView = () => <View />;
+export const VideoView = (props) => <View testID="video" {...props} />;

@@ -1,5 +1,11 @@
 import 'react-native-gesture-handler/jestSetup';
 
+// An app never exits, and leaves timers behind (retries, cache clean-up) that must not keep Jest alive.
+for (const name of ['setTimeout', 'setInterval']) {
+  const start = globalThis[name];
+  globalThis[name] = (...args) => start(...args).unref();
+}
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),

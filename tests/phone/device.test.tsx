@@ -1,0 +1,50 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { getCalendars } from 'expo-localization';
+import { AppState, Platform } from 'react-native';
+import VideoSurface from '@/components/player/VideoSurface';
+import { notifier } from '@/services/device/notifier';
+import { deviceTimeZone } from '@/services/device/time-zone';
+import { tray } from './support/expo-notifications';
+import { players } from './support/expo-video';
+
+jest.mock('expo-notifications', () => require('./support/expo-notifications'));
+jest.mock('expo-localization', () => ({ getCalendars: jest.fn() }));
+afterEach(() => void jest.useRealTimers());
+
+test('notifications can be asked for on Android 13, which calls them denied before anyone is asked', async () => {
+  tray.permission = { granted: false, status: 'denied', canAskAgain: true };
+  expect(await notifier.permission()).toBe('undetermined');
+  tray.permission.canAskAgain = false;
+  expect(await notifier.permission()).toBe('denied');
+});
+
+test("a zone name that the engine refuses gives way to the engine's own", () => {
+  for (const [timeZone, used] of [
+    ['Asia/Tokyo', 'Asia/Tokyo'],
+    ['Asia/Unheard_Of', new Intl.DateTimeFormat().resolvedOptions().timeZone],
+  ]) {
+    jest.mocked(getCalendars).mockReturnValue([{ timeZone }] as never);
+    expect(deviceTimeZone()).toBe(used);
+  }
+});
+
+test('on Android a video plays on in picture-in-picture, and pauses once its window is gone', () => {
+  jest.useFakeTimers();
+  render(<VideoSurface {...({ isPaused: false, isMuted: false } as any)} />);
+  const player = players.at(-1);
+  function playFor(seconds: number) {
+    for (let tick = 0; tick < seconds * 4; tick++) {
+      jest.advanceTimersByTime(250);
+      player.emit('timeUpdate', {});
+    }
+  }
+  AppState.currentState = 'background';
+  playFor(1);
+  fireEvent(screen.getByTestId('video'), 'pictureInPictureStart');
+  playFor(10);
+  expect(player.playing).toBe(true);
+  fireEvent(screen.getByTestId('video'), 'pictureInPictureStop');
+  playFor(3);
+  // iOS pauses it natively.
+  expect(player.playing).toBe(Platform.OS === 'ios');
+});
