@@ -12,7 +12,8 @@ export default function SystemBars(): ReactNode {
   return (
     <>
       <StatusBar style={contrasting} />
-      {Platform.OS === 'android' && <NavigationBar style={contrasting} />}
+      {/* Unless something says "not hidden", the bar that the player hid stays hidden. */}
+      {Platform.OS === 'android' && <NavigationBar style={contrasting} hidden={false} />}
     </>
   );
 }

@@ -7,7 +7,7 @@ import fastify, {
   type FastifyRequest,
 } from 'fastify';
 import type { ServerContext } from '@/server/context';
-import { SERVER_TIME_HEADER, type Endpoint } from '@/types/endpoint';
+import { API_PREFIX, SERVER_TIME_HEADER, type Endpoint } from '@/types/endpoint';
 import { healthEndpoint } from '@/types/health';
 import { REFUSAL_STATUS } from '@/types/refusal';
 import { describeApi, openApiEndpoint } from './openapi';
@@ -42,6 +42,9 @@ export async function buildApp(
   const log: FastifyBaseLogger = context.log;
   app.addHook('onSend', (request, reply, _payload, done) => {
     reply.header(SERVER_TIME_HEADER, context.now()).header('x-content-type-options', 'nosniff');
+    // A phone's HTTP cache would otherwise keep an account's answers on disk, past its sign-out.
+    if (request.url.startsWith(API_PREFIX) && !reply.hasHeader('cache-control'))
+      reply.header('cache-control', 'no-store');
     log.debug(
       { method: request.method, route: request.routeOptions.url, status: reply.statusCode },
       'Answered',

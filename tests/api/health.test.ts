@@ -16,3 +16,8 @@ test('the token that signs HTTP calls in also opens a socket', async () => {
   expect(await socket.emitWithAck('no:such-event', {})).toMatchObject({ ok: false, code: 'not_found' });
   await expect(server.anonymous.connect()).rejects.toThrow('Sign in');
 });
+
+test("no HTTP cache may keep the API's answers", async () => {
+  const user = await server.signUp();
+  expect((await user.call('GET', '/me')).headers.get('cache-control')).toBe('no-store');
+});

@@ -60,7 +60,7 @@ test('every route opens and shows its content', async () => {
   const screens = memberScreens(life);
   const routes = app
     .keys()
-    .filter((file) => !file.endsWith('_layout.tsx'))
+    .filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'))
     .map((file) => file.replace(/^\.|\/\([^)]+\)|(\/index)?\.tsx$/g, '') || '/');
   expect([...Object.keys(screens), ...SEEN_ELSEWHERE].sort()).toEqual(routes.sort());
 
