@@ -6,6 +6,7 @@ import IconButton from '@/components/ui/IconButton';
 import OptionSheet, { type SheetOption } from '@/components/ui/OptionSheet';
 import { goBack } from '@/components/ui/PageHeader';
 import { useChatChange } from '@/hooks/use-chats';
+import { callFriend } from '@/store/call-store';
 import type { Chat } from '@/types/chats';
 
 interface ChatMenuProps {
@@ -18,6 +19,8 @@ export default function ChatMenu({ chat }: ChatMenuProps): ReactNode {
   const close = (): void => show(undefined);
   const { member, muted } = chat;
   const options: SheetOption[] = [
+    { icon: 'phone-outline', label: 'Voice call', onPress: () => callFriend(member, 'voice') },
+    { icon: 'video-outline', label: 'Video call', onPress: () => callFriend(member, 'video') },
     muted
       ? { icon: 'bell-outline', label: 'Unmute', onPress: () => change.mutate('unmute') }
       : { icon: 'bell-off-outline', label: 'Mute', onPress: () => change.mutate('mute') },

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { PALETTES } from '@/constants/palette';
+import { usePauseForCall } from '@/hooks/use-calls';
 import { PaletteContext } from '@/hooks/use-palette';
 import type { Playback } from '@/hooks/use-playback';
 import { useTurnsWithVoice } from '@/hooks/use-turns-with-voice';
@@ -19,6 +20,7 @@ interface PlayerViewProps {
 }
 
 export default function PlayerView({ playback, isMini, renderStrip, children }: PlayerViewProps): ReactNode {
+  usePauseForCall(playback);
   const picture = (
     <>
       <View style={[styles.fill, !playback.hasPicture && styles.unseen]}>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import CallLayer from '@/components/calls/CallLayer';
 import PlayerLayer from '@/components/player/PlayerLayer';
 import { useAccountSync } from '@/hooks/use-account-sync';
 import { useAlertDelivery } from '@/hooks/use-alert-delivery';
@@ -19,5 +20,10 @@ export default function SignedInLayer(): ReactNode {
   useReelSync();
   usePartyNews();
   useAlertDelivery();
-  return <PlayerLayer />;
+  return (
+    <>
+      <PlayerLayer />
+      <CallLayer />
+    </>
+  );
 }

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import StateMessage from '@/components/ui/StateMessage';
 import ClipVideo from '@/components/video/ClipVideo';
+import { useIsInCall } from '@/store/call-store';
 
 interface TrailerPlayerProps {
   url: string;
@@ -12,6 +13,7 @@ interface TrailerPlayerProps {
 
 export default function TrailerPlayer({ url, onRetry }: TrailerPlayerProps): ReactNode {
   const isFocused = useIsFocused();
+  const isInCall = useIsInCall();
   const [hasFailed, setFailed] = useState(false);
   function retry(): void {
     onRetry();
@@ -27,7 +29,7 @@ export default function TrailerPlayer({ url, onRetry }: TrailerPlayerProps): Rea
     );
   return (
     <View style={styles.screen}>
-      <ClipVideo url={url} isPlaying={isFocused} controls onFailed={() => setFailed(true)} />
+      <ClipVideo url={url} isPlaying={isFocused && !isInCall} controls onFailed={() => setFailed(true)} />
     </View>
   );
 }

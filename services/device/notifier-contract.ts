@@ -23,6 +23,7 @@ export interface Notifier {
   askPermission(): Promise<void>;
   show(notification: DeviceNotification): Promise<void>;
   replaceReminders(reminders: Reminder[]): Promise<void>;
+  dismiss(id: string): Promise<void>;
   dismissAll(): Promise<void>;
   /** Also reports the tap that launched the app. Returns the way to stop listening. */
   onTap(listener: (page: string) => void): () => void;

@@ -65,6 +65,7 @@ export const notifier: Notifier = {
     for (const reminder of reminders)
       await post(reminder, { type, date: reminder.at, channelId: channelOf(reminder) });
   },
+  dismiss: (id) => Notifications.dismissNotificationAsync(id),
   dismissAll: () => Notifications.dismissAllNotificationsAsync(),
   onTap(listener) {
     function report(response: Notifications.NotificationResponse | null): void {

@@ -37,6 +37,7 @@ export const notifier: Notifier = {
       .filter(({ at }) => at - Date.now() < MAX_DELAY_MS)
       .map((reminder) => setTimeout(() => show(reminder).catch(() => undefined), reminder.at - Date.now()));
   },
+  dismiss: async (id) => showing.forEach((notification) => notification.tag === id && notification.close()),
   dismissAll: async () => showing.forEach((notification) => notification.close()),
   onTap(listener) {
     tapListeners.add(listener);

@@ -29,3 +29,5 @@ export function addNotificationResponseReceivedListener(listener) {
   return { remove: () => tapListeners.delete(listener) };
 }
 export { done as setNotificationHandler, done as setNotificationChannelAsync };
+export const dismissNotificationAsync = async (id: string) =>
+  void (tray.shown = tray.shown.filter(({ identifier }) => identifier !== id));

@@ -46,3 +46,5 @@ for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'Materia
     dismiss: async () => true,
   }));
 }
+// react-native-webrtc takes its native module at import.
+require('react-native').NativeModules.WebRTCModule = require('./native-webrtc').webRtcModule;
