@@ -27,7 +27,7 @@ const NOTICES: Partial<Record<CallEnding['reason'], string>> = {
 
 function announceRing({ caller, kind }: Ring): void {
   const push = { id: RING_NOTIFICATION, title: caller.username, body: `Incoming ${kind} call` };
-  pushGateway.deliver(push).catch(reportError);
+  pushGateway.deliver({ ...push, topic: 'calls' }).catch(reportError);
 }
 
 function announceMissed({ friend, kind }: CallView): void {
@@ -70,6 +70,9 @@ export function useCalls(): void {
     useCallState.setState({ switchboard, isMicrophoneDenied: false });
     return switchboard.close;
   }, []);
+
+  const isInCall = useIsInCall();
+  useEffect(() => (isInCall ? callDevices.keepAwake?.() : undefined), [isInCall]);
 
   const isRinging = useCallState(({ view }) => view?.phase === 'incoming');
   useEffect(() => (isRinging ? callDevices.ring() : undefined), [isRinging]);

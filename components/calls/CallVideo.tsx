@@ -1,11 +1,9 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { MediaStream, RTCView, type MediaStreamTrack } from 'react-native-webrtc';
 import type { CallVideoProps } from '@/types/call-video';
 
 export default function CallVideo({ track, isInset, isMirrored }: CallVideoProps): ReactNode {
-  useKeepAwake();
   const [streamUrl, setStreamUrl] = useState<string>();
   useEffect(() => {
     // The native view finds its track through a stream. The track itself is the call's to release.

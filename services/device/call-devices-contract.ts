@@ -19,4 +19,6 @@ export interface CallDevices {
   ring(): () => void;
   /** A browser offers no such choice. */
   chooseOutput?(output: 'earpiece' | 'speaker'): void;
+  /** Keeps a phone's screen on until the returned function is called. */
+  keepAwake?(): () => void;
 }

@@ -1,10 +1,12 @@
 import { requestRecordingPermissionsAsync, setAudioModeAsync } from 'expo-audio';
 import { Camera } from 'expo-camera';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Vibration } from 'react-native';
 import { mediaDevices, RTCPeerConnection as NativeConnection } from 'react-native-webrtc';
 import { reportError } from '@/services/crash-reports';
 import type { CallDevices, Capture } from './call-devices-contract';
 
+const AWAKE_TAG = 'call';
 const RING_PATTERN_MS = [0, 800, 1200];
 
 async function capture(constraints: Parameters<typeof mediaDevices.getUserMedia>[0]): Promise<Capture> {
@@ -41,6 +43,11 @@ export const callDevices: CallDevices = {
       interruptionMode: 'doNotMix',
       shouldRouteThroughEarpiece: output === 'earpiece',
     }).catch(reportError);
+  },
+  // Android silences the microphone of an app whose screen has gone dark.
+  keepAwake() {
+    activateKeepAwakeAsync(AWAKE_TAG).catch(reportError);
+    return () => void deactivateKeepAwake(AWAKE_TAG).catch(reportError);
   },
   ring() {
     Vibration.vibrate(RING_PATTERN_MS, true);
