@@ -1,5 +1,5 @@
 export const LIBRARY_LISTS = [
-  { value: 'watching', label: 'Watching' },
-  { value: 'completed', label: 'Completed' },
-  { value: 'planned', label: 'Plan to watch' },
+  { value: 'watching', label: 'Watching', icon: 'play-circle-outline' },
+  { value: 'completed', label: 'Completed', icon: 'check-circle-outline' },
+  { value: 'planned', label: 'Plan to watch', icon: 'bookmark-outline' },
 ] as const;

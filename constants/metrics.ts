@@ -7,6 +7,7 @@ export const ROW_HEIGHT = 80;
 export const TAB_BAR_HEIGHT = 60;
 export const POSTER_WIDTH = 160;
 export const FORM_MAX_WIDTH = 480;
+export const SHEET_MAX_WIDTH = 560;
 export const PAGE_MAX_WIDTH = 960;
 /** Room at the end of a list, so that its last row can scroll clear of the floating mini-player. */
 export const LIST_END_SPACE = 104;

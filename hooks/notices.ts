@@ -28,7 +28,15 @@ function isExpected(error: unknown): error is Error {
   return error instanceof RefusalError || error instanceof UnreachableError;
 }
 
+const hasBadId = (error: unknown): boolean => error instanceof RefusalError && error.field === 'id';
+
+/** Trying again cannot help with a mistyped address, or with something that has been removed. */
+export function isMissing(error: unknown): boolean {
+  return hasBadId(error) || (error instanceof RefusalError && error.code === 'not_found');
+}
+
 export function describeError(error: unknown): string {
+  if (hasBadId(error)) return 'That link is incomplete.';
   return isExpected(error) ? error.message : 'Something went wrong. Try again.';
 }
 

@@ -20,6 +20,7 @@ export default function AlertsPage(): ReactNode {
     >
       <QueryList
         query={alerts}
+        pairsUp
         keyExtractor={(alert) => alert.id}
         ListHeaderComponent={PermissionHint}
         renderItem={({ item }) => (

@@ -16,7 +16,7 @@ const NO_DOWNLOADS: StateMessageProps = {
   icon: 'download',
   title: 'No downloads yet',
   detail: 'Tap the arrow beside an episode to watch it offline.',
-  action: { label: 'Browse shows', onPress: () => router.navigate('/browse') },
+  action: { label: 'Browse titles', onPress: () => router.navigate('/browse') },
 };
 
 export default function DownloadsPage(): ReactNode {

@@ -12,6 +12,7 @@ export default function HistoryPage(): ReactNode {
     <Page title="History">
       <QueryList
         query={usePastViewings()}
+        pairsUp
         keyExtractor={(viewing) => viewing.episode.id}
         renderItem={({ item }) => <ViewingRow viewing={item} note={dayOf(item.updatedAt)} />}
         empty={{

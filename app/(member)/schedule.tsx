@@ -7,9 +7,12 @@ import PermissionHint from '@/components/schedule/PermissionHint';
 import { keyOf } from '@/components/schedule/release-status';
 import ReleaseRow from '@/components/schedule/ReleaseRow';
 import WeekPicker from '@/components/schedule/WeekPicker';
+import { linesFrom, type WeekLine } from '@/components/schedule/week-lines';
 import Chip from '@/components/ui/Chip';
+import Label from '@/components/ui/Label';
 import Page from '@/components/ui/Page';
 import QueryList from '@/components/ui/QueryList';
+import SectionHeading from '@/components/ui/SectionHeading';
 import { GUTTER, SPACE } from '@/constants/metrics';
 import { useAccount } from '@/hooks/use-account';
 import { useLocalClock } from '@/hooks/use-local-clock';
@@ -28,6 +31,23 @@ export default function SchedulePage(): ReactNode {
   const week = useWeek(date, { timezone: clock.timeZone, scope: showsAll ? 'all' : 'library', audio });
   const isEmptyWeek = week.data?.days.every((day) => day.items.length === 0);
   const emptyWeekAdvice = showsAll ? 'Try another week.' : 'Ring the bell of an airing title to follow it.';
+
+  function renderLine(line: WeekLine): ReactNode {
+    if ('heading' in line) {
+      return (
+        <>
+          <SectionHeading title={line.heading} />
+          {line.isEmpty && (
+            <Label tone="muted" style={styles.quietDay}>
+              Nothing on this day. Days with a dot have releases.
+            </Label>
+          )}
+        </>
+      );
+    }
+    const onEdit = isStaff && isEditable(line) ? () => openReleaseEditor(line) : undefined;
+    return <ReleaseRow item={line} clock={clock} onEdit={onEdit} />;
+  }
 
   return (
     <Page title="Schedule" actions={<CalendarButton />}>
@@ -53,24 +73,21 @@ export default function SchedulePage(): ReactNode {
         </View>
       </View>
       <QueryList
-        query={{ ...week, data: week.data?.days.find((day) => day.date === date)?.items }}
+        // Keyed, so that a picked day starts at the top.
+        key={date}
+        query={{ ...week, data: week.data && linesFrom(date, week.data, clock.today) }}
         extraData={clock}
-        keyExtractor={keyOf}
+        keyExtractor={(line) => ('heading' in line ? line.date : keyOf(line))}
+        getItemType={(line) => ('heading' in line ? 'day' : 'release')}
         ListHeaderComponent={PermissionHint}
         ListFooterComponent={
           isEmptyWeek && !showsAll ? <AiringSuggestions date={date} audio={audio} clock={clock} /> : null
         }
-        renderItem={({ item }) => (
-          <ReleaseRow
-            item={item}
-            clock={clock}
-            onEdit={isStaff && isEditable(item) ? () => openReleaseEditor(item) : undefined}
-          />
-        )}
+        renderItem={({ item }) => <>{renderLine(item)}</>}
         empty={{
           icon: 'calendar-blank-outline',
-          title: isEmptyWeek ? 'Nothing this week' : 'Nothing on this day',
-          detail: isEmptyWeek ? emptyWeekAdvice : 'Days with a dot have releases.',
+          title: 'Nothing this week',
+          detail: emptyWeekAdvice,
           action: showsAll ? undefined : { label: 'See what is airing', onPress: () => setShowsAll(true) },
         }}
       />
@@ -79,6 +96,7 @@ export default function SchedulePage(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: SPACE.md, paddingHorizontal: GUTTER, paddingBottom: SPACE.md },
+  controls: { gap: SPACE.md, paddingHorizontal: GUTTER, paddingBottom: SPACE.sm },
+  quietDay: { marginHorizontal: GUTTER, marginBottom: SPACE.sm },
   filters: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
 });

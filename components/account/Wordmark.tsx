@@ -8,7 +8,7 @@ import { SPACE } from '@/constants/metrics';
 export default function Wordmark(): ReactNode {
   return (
     <View style={styles.wordmark}>
-      <Image source={mark} alt="" style={styles.mark} />
+      <Image source={mark} accessibilityLabel="" style={styles.mark} />
       <Label size="section" centered>
         Anime Watching Social
       </Label>

@@ -13,6 +13,7 @@ export default function CharacterList({ namesTitles, ...list }: CharacterListPro
   return (
     <QueryList
       {...list}
+      pairsUp
       keyExtractor={(character) => character.id}
       renderItem={({ item }) => (
         <ImageRow

@@ -25,14 +25,13 @@ export default function ChatMenu({ chat }: ChatMenuProps): ReactNode {
       ? { icon: 'bell-outline', label: 'Unmute', onPress: () => change.mutate('unmute') }
       : { icon: 'bell-off-outline', label: 'Mute', onPress: () => change.mutate('mute') },
     { icon: 'broom', label: 'Clear chat', onPress: () => show('clear') },
-    { icon: 'cancel', label: 'Block', destructive: true, onPress: () => show('block') },
     {
       icon: 'flag-outline',
       label: 'Report',
       detail: 'To report one message, press and hold it.',
-      destructive: true,
       onPress: () => show('report'),
     },
+    { icon: 'cancel', label: 'Block', destructive: true, onPress: () => show('block') },
   ];
   return (
     <>

@@ -30,12 +30,15 @@ export default function ChatRow({ chat, clock }: ChatRowProps): ReactNode {
   const { member, muted, unread, lastMessage } = chat;
   const isOnline = usePresence(member.id);
   const preview = previewOf(chat);
+  const time = lastMessage && sentAt(clock, lastMessage.createdAt);
+  // What shows comes first and in its order, so that voice control finds the row by it.
   const spoken = [
     member.username,
-    isOnline && 'online',
-    muted && 'muted',
-    unread > 0 && `${unread} unread`,
+    time,
     preview,
+    unread > 0 && `${unread} unread`,
+    muted && 'muted',
+    isOnline && 'online',
   ];
   return (
     <Touchable
@@ -51,7 +54,7 @@ export default function ChatRow({ chat, clock }: ChatRowProps): ReactNode {
           </Label>
           {lastMessage && (
             <Label size="caption" tone="muted">
-              {sentAt(clock, lastMessage.createdAt)}
+              {time}
             </Label>
           )}
         </View>

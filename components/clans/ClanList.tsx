@@ -17,6 +17,7 @@ export default function ClanList({ clans, empty }: ClanListProps): ReactNode {
     <QueryList
       query={clans}
       empty={empty}
+      pairsUp
       keyExtractor={(clan) => clan.id}
       renderItem={({ item }) => (
         <ImageRow

@@ -27,6 +27,8 @@ export default function DownloadRow({ download, onDelete }: DownloadRowProps): R
   const { positionSec = 0, completed = false } = useEpisodeProgress(episode.id) ?? {};
   const name = `Episode ${episode.number}`;
   const facts = [audio === 'dub' ? 'Dub' : 'Sub', `${quality}p`, bytes > 0 && formatBytes(bytes)];
+  const detail = facts.filter(Boolean).join(' · ');
+  const ownName = episode.name !== name && episode.name;
   const watched = completed
     ? 'Watched'
     : positionSec > 0 && `${formatPosition(positionSec)} of ${formatPosition(episode.durationSec)}`;
@@ -35,9 +37,11 @@ export default function DownloadRow({ download, onDelete }: DownloadRowProps): R
     <ImageRow
       imageUrl={useDownloadedCover(download)}
       imageName={title.name}
-      title={episode.name && episode.name !== name ? `${name} · ${episode.name}` : name}
-      detail={facts.filter(Boolean).join(' · ')}
-      spokenLabel={[title.name, `episode ${episode.number}`, status, watched].filter(Boolean).join(', ')}
+      title={ownName ? `${name} · ${ownName}` : name}
+      detail={detail}
+      spokenLabel={[title.name, `episode ${episode.number}`, ownName, detail, status, watched]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => (state === 'done' ? openPlayer(episode.id) : showNotice(status))}
       trailing={
         <>

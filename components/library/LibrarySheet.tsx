@@ -13,8 +13,9 @@ interface LibrarySheetProps {
 /** A title's list, bell and removal. All of it works offline. */
 export default function LibrarySheet({ heading, title, onClose }: LibrarySheetProps): ReactNode {
   const { status, notify, move, change } = useLibraryPlace(title.id, title);
-  const options: SheetOption[] = LIBRARY_LISTS.map(({ value, label }) => ({
+  const options: SheetOption[] = LIBRARY_LISTS.map(({ value, label, icon }) => ({
     label,
+    icon,
     checked: value === status,
     onPress: () => move(value),
   }));

@@ -16,7 +16,9 @@ export default function ArticleImageField({ control, chooseImage }: ArticleImage
   return (
     <View style={styles.field}>
       <Label bold>Image (optional)</Label>
-      {uri !== null && <Image source={{ uri }} alt="The article’s image" style={styles.image} />}
+      {uri !== null && (
+        <Image source={{ uri }} accessibilityLabel="The article’s image" style={styles.image} />
+      )}
       {fieldState.error && (
         <Label tone="danger" role="alert">
           {fieldState.error.message}

@@ -13,6 +13,7 @@ export default function ArticleList({ whenEmpty, onOpen }: ArticleListProps): Re
   return (
     <QueryList
       query={useNews()}
+      pairsUp
       keyExtractor={(article) => article.id}
       renderItem={({ item }) => <ArticleRow article={item} onPress={() => onOpen(item.id)} />}
       empty={{ icon: 'newspaper-variant-outline', title: 'No news yet', ...whenEmpty }}

@@ -6,8 +6,10 @@ import ConfirmDialog from '@/components/ui/ConfirmDialog';
 import IconButton from '@/components/ui/IconButton';
 import ImageRow from '@/components/ui/ImageRow';
 import Label from '@/components/ui/Label';
+import { SPACE } from '@/constants/metrics';
 import type { LocalClock } from '@/hooks/use-local-clock';
 import { useCancelParty, useJoinParty } from '@/hooks/use-parties';
+import { useRoom } from '@/hooks/use-room';
 import { JOIN_AHEAD_MS, PARTY_XP } from '@/rules/parties';
 import { toInstant } from '@/rules/time';
 import type { Party, PartyState } from '@/types/parties';
@@ -29,6 +31,7 @@ export default function PartyRow({ party, clock }: PartyRowProps): ReactNode {
   const join = useJoinParty();
   const cancel = useCancelParty();
   const [cancellingId, setCancellingId] = useState<string>();
+  const isTight = useRoom() === 'tight';
   const opensAt = Date.parse(party.startsAt) - JOIN_AHEAD_MS;
   const canJoin = isOpen && clock.now >= opensAt;
   const name = `${episode.titleName} E${episode.number}`;
@@ -50,12 +53,13 @@ export default function PartyRow({ party, clock }: PartyRowProps): ReactNode {
         spokenLabel={`${name}, ${detail}, ${company}, ${standing}`}
         onPress={() => router.push(`/title/${episode.titleId}`)}
         trailing={
-          <View style={styles.actions}>
+          <View style={[styles.actions, isTight && styles.stacked]}>
             {canJoin && (
               <Button
                 label="Join"
                 spokenLabel={`Join ${name}`}
                 disabled={join.isPending}
+                style={styles.join}
                 onPress={() => join.mutate(party.id)}
               />
             )}
@@ -95,4 +99,6 @@ export default function PartyRow({ party, clock }: PartyRowProps): ReactNode {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', alignItems: 'center' },
+  stacked: { flexDirection: 'column', padding: SPACE.xs, paddingLeft: 0 },
+  join: { paddingHorizontal: SPACE.md },
 });

@@ -2,10 +2,12 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Avatar from '@/components/ui/Avatar';
 import Button from '@/components/ui/Button';
+import IconButton from '@/components/ui/IconButton';
 import Label from '@/components/ui/Label';
 import { GUTTER, RADIUS, SPACE } from '@/constants/metrics';
 import { COMMENT_SHADE } from '@/constants/player';
 import type { PartyPlayback } from '@/hooks/use-party-playback';
+import { useRoom } from '@/hooks/use-room';
 import type { Member } from '@/types/accounts';
 import type { PartyComment } from '@/types/parties';
 import CommentLine from './CommentLine';
@@ -39,6 +41,8 @@ export default function PartyStrip({
   areControlsShown,
   onComment,
 }: PartyStripProps): ReactNode {
+  const isTight = useRoom() === 'tight';
+  const opener = { icon: 'comment-text-outline', label: 'Comments', onPress: onComment } as const;
   const newestId = comments[0]?.id;
   const [fadedId, setFadedId] = useState<string>();
   useEffect(() => {
@@ -55,7 +59,7 @@ export default function PartyStrip({
           <Label numberOfLines={2} style={styles.statusText}>
             {describeParty(friend, inParty)}
           </Label>
-          <Button kind="tonal" icon="comment-text-outline" label="Comments" onPress={onComment} />
+          {isTight ? <IconButton {...opener} /> : <Button kind="tonal" {...opener} />}
         </View>
       )}
       {shown.map((comment) => (
@@ -70,7 +74,7 @@ export default function PartyStrip({
 const styles = StyleSheet.create({
   strip: { gap: SPACE.xs, paddingHorizontal: GUTTER, paddingTop: SPACE.sm, pointerEvents: 'box-none' },
   status: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  statusText: { flex: 1 },
+  statusText: { flex: 1, minWidth: 0 },
   comment: {
     alignSelf: 'flex-start',
     maxWidth: 300,

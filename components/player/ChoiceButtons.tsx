@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Icon, { type IconName } from '@/components/ui/Icon';
 import Label from '@/components/ui/Label';
 import Touchable from '@/components/ui/Touchable';
@@ -8,6 +8,9 @@ import type { Playback } from '@/hooks/use-playback';
 import { AUDIO_NAMES, OPENING_SEC, qualityName } from '@/rules/playback';
 import type { ChoiceMenu } from './ChoiceSheet';
 
+/** Six captions just fit this width, so they grow with the text setting only on a wider screen. */
+const NARROWEST_SCREEN = 320;
+
 interface ChoiceButtonsProps {
   playback: Playback;
   onOpen(menu: ChoiceMenu): void;
@@ -15,13 +18,18 @@ interface ChoiceButtonsProps {
 
 export default function ChoiceButtons({ playback, onOpen }: ChoiceButtonsProps): ReactNode {
   const { stream, track } = playback.choices;
+  const { width } = useWindowDimensions();
   if (!stream) return null;
 
   function button(icon: IconName, text: string, label: string, onPress: () => void): ReactNode {
     return (
       <Touchable label={label} onPress={onPress} style={styles.button}>
         <Icon name={icon} />
-        <Label size="caption" numberOfLines={1}>
+        <Label
+          size="caption"
+          numberOfLines={1}
+          maxFontSizeMultiplier={Math.max(1, Math.min(1.5, width / NARROWEST_SCREEN))}
+        >
           {text}
         </Label>
       </Touchable>
@@ -39,7 +47,7 @@ export default function ChoiceButtons({ playback, onOpen }: ChoiceButtonsProps):
       {opener('tune', 'Quality', qualityName(stream.quality))}
       {button(isMuted ? 'volume-off' : 'volume-high', muteLabel, muteLabel, playback.toggleMuted)}
       {playback.canSeek &&
-        button('fast-forward', `Skip ${OPENING_SEC} s`, `Skip ${OPENING_SEC} seconds`, () =>
+        button('fast-forward', `Skip ${OPENING_SEC} s`, `Skip ${OPENING_SEC} s for the opening`, () =>
           playback.seekTo(playback.positionSec + OPENING_SEC),
         )}
       {playback.episode?.next && button('skip-next', 'Next', 'Next episode', playback.playNext)}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import OptionSheet, { type SheetOption } from '@/components/ui/OptionSheet';
 import type { PlaybackChoices } from '@/hooks/use-playback-choices';
 import { AUDIO_NAMES, qualityName, SUBTITLES_OFF } from '@/rules/playback';
-import { audioSchema, qualitySchema } from '@/types/common';
+import { audioSchema, qualitySchema, type Quality } from '@/types/common';
 import type { EpisodePlayback } from '@/types/episodes';
 
 export type ChoiceMenu = 'Audio' | 'Subtitles' | 'Quality';
@@ -13,6 +13,8 @@ interface ChoiceSheetProps {
   choices: PlaybackChoices;
   onClose(): void;
 }
+
+const bestFirst = (a: Quality, b: Quality): number => (Number(b) || Infinity) - (Number(a) || Infinity);
 
 export default function ChoiceSheet({ menu, episode, choices, onClose }: ChoiceSheetProps): ReactNode {
   const { stream, track, choose } = choices;
@@ -33,7 +35,7 @@ export default function ChoiceSheet({ menu, episode, choices, onClose }: ChoiceS
       checked: track ? label === track.label : lang === SUBTITLES_OFF,
       onPress: () => choose({ subtitleLang: lang }, label),
     })),
-    Quality: qualitySchema.options.map((quality) => ({
+    Quality: [...qualitySchema.options].sort(bestFirst).map((quality) => ({
       label: qualityName(quality),
       checked: stream?.quality === quality,
       disabled: !episode.streams.some((each) => each.audio === stream?.audio && each.quality === quality),

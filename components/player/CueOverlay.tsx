@@ -32,7 +32,7 @@ export default function CueOverlay({ cues, positionSec, avoidsControls }: CueOve
       {showing
         .filter((cue) => cue.top === (side === 'top'))
         .map((cue, cueIndex) => (
-          <Text key={cueIndex} style={[styles.cue, { color: text, fontSize }]}>
+          <Text key={cueIndex} maxFontSizeMultiplier={1.3} style={[styles.cue, { color: text, fontSize }]}>
             {cue.spans.map((span, spanIndex) => (
               <Text key={spanIndex} style={[span.bold && styles.bold, span.italic && styles.italic]}>
                 {span.text}

@@ -25,16 +25,22 @@ export default function MiniStrip({ playback }: MiniStripProps): ReactNode {
         : surface.isPaused
           ? ({ icon: 'play', label: 'Play', onPress: playback.togglePaused } as const)
           : ({ icon: 'pause', label: 'Pause', onPress: playback.togglePaused } as const);
+  const name = episode?.title.name ?? 'Episode';
+  const position = episode ? `E${episode.number} · ${formatPosition(positionSec)}` : '';
+  const place = phase === 'failed' ? 'Could not play' : position;
   return (
     <View style={styles.strip}>
-      <Touchable label="Expand player" onPress={expandPlayer} style={styles.summary}>
-        <Label bold numberOfLines={1}>
-          {episode?.title.name ?? 'Episode'}
+      <Touchable label={`Expand player: ${name}, ${place}`} onPress={expandPlayer} style={styles.summary}>
+        <Label bold numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {name}
         </Label>
-        <Label size="caption" tone={phase === 'failed' ? 'danger' : 'muted'} numberOfLines={1}>
-          {phase === 'failed'
-            ? 'Could not play'
-            : episode && `E${episode.number} · ${formatPosition(positionSec)}`}
+        <Label
+          size="caption"
+          tone={phase === 'failed' ? 'danger' : 'muted'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+        >
+          {place}
         </Label>
         {episode && <ProgressBar fraction={positionSec / episode.durationSec} label="Watched" />}
       </Touchable>

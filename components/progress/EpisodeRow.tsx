@@ -7,6 +7,7 @@ import IconButton from '@/components/ui/IconButton';
 import ImageRow from '@/components/ui/ImageRow';
 import ProgressBar from '@/components/ui/ProgressBar';
 import { useEpisodeProgress } from '@/hooks/use-progress';
+import { useRoom } from '@/hooks/use-room';
 import { formatPosition } from '@/rules/time';
 import { openPlayer } from '@/store/player-store';
 import type { EpisodeSummary, TitleSummary } from '@/types/titles';
@@ -21,6 +22,7 @@ export default function EpisodeRow({ title, episode }: EpisodeRowProps): ReactNo
   const { positionSec = 0, completed = false } = useEpisodeProgress(episode.id) ?? {};
   const [hasOptions, setHasOptions] = useState(false);
   const [isSharing, setSharing] = useState(false);
+  const isTight = useRoom() === 'tight';
   const name = `Episode ${episode.number}`;
   const length = formatPosition(episode.durationSec);
   const isMidway = positionSec > 0 && positionSec < episode.durationSec;
@@ -40,10 +42,11 @@ export default function EpisodeRow({ title, episode }: EpisodeRowProps): ReactNo
         onLongPress={() => setHasOptions(true)}
         trailing={
           <View style={styles.trailing}>
-            {completed && <Icon name="check-circle" tone="accentText" />}
+            {completed && !isTight && <Icon name="check-circle" tone="accentText" />}
             <DownloadButton title={title} episode={episode} />
             <IconButton
               icon="dots-vertical"
+              tone="muted"
               label={`Options for episode ${episode.number}`}
               onPress={() => setHasOptions(true)}
             />

@@ -55,6 +55,7 @@ export default function TitleActions({ title }: TitleActionsProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  // Where the two do not fit side by side, Play goes on top.
+  row: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: SPACE.sm },
   button: { flexGrow: 1 },
 });

@@ -23,8 +23,8 @@ export default function ViewingRow({ viewing, note, onDismiss }: ViewingRowProps
   const { title, episode } = viewing;
   const palette = usePalette();
   const positionSec = useViewingPosition(viewing);
-  const place =
-    positionSec > 0 ? `${formatPosition(positionSec)} of ${formatPosition(episode.durationSec)}` : 'Up next';
+  const midway = `${formatPosition(positionSec)} of ${formatPosition(episode.durationSec)}`;
+  const place = positionSec === 0 ? 'Up next' : positionSec < episode.durationSec ? midway : 'Watched';
   return (
     <ImageRow
       imageUrl={title.coverUrl}

@@ -43,6 +43,6 @@ export default function PostOptions({ target, author, deletion, onClose }: PostO
           onPress: () => setStep('block'),
         },
       ];
-  const title = `${isOwn ? 'Your' : `${author.username}'s`} ${what}`;
+  const title = `${isOwn ? 'Your' : `${author.username}’s`} ${what}`;
   return <OptionSheet title={title} options={options} onClose={() => setStep('closing')} />;
 }

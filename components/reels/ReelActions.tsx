@@ -45,7 +45,7 @@ export default function ReelActions({ reel, onOpen }: ReelActionsProps): ReactNo
         {tally(reel.commentCount)}
       </View>
       <IconButton
-        icon="share-outline"
+        icon="share-variant-outline"
         size={ICON_SIZE}
         label="Share to chat"
         onPress={() => onOpen('share')}

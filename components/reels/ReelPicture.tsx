@@ -49,8 +49,13 @@ export default function ReelPicture({ reel, place, onRetry }: ReelPictureProps):
   const poster = { uri: absoluteUrl(reel.posterUrl) };
   return (
     <View style={StyleSheet.absoluteFill}>
-      <Image source={poster} alt="" blurRadius={40} style={[StyleSheet.absoluteFill, styles.backdrop]} />
-      <Image source={poster} alt="" contentFit="contain" style={StyleSheet.absoluteFill} />
+      <Image
+        source={poster}
+        accessibilityLabel=""
+        blurRadius={40}
+        style={[StyleSheet.absoluteFill, styles.backdrop]}
+      />
+      <Image source={poster} accessibilityLabel="" contentFit="contain" style={StyleSheet.absoluteFill} />
       {place !== 'away' && ownHalt !== 'failed' && (
         <ClipVideo
           loop
@@ -66,13 +71,19 @@ export default function ReelPicture({ reel, place, onRetry }: ReelPictureProps):
         onPress={press}
         style={[StyleSheet.absoluteFill, styles.centre]}
       >
-        {halt && (
+        {halt && !halt.note && (
           <View style={styles.halt}>
             <Icon name={halt.icon} size={40} />
-            {halt.note && <Label centered>{halt.note}</Label>}
           </View>
         )}
       </Touchable>
+      {/* At the top, where a long caption cannot reach it. */}
+      {halt?.note && (
+        <View style={[styles.halt, styles.note]}>
+          <Icon name={halt.icon} size={28} />
+          <Label style={styles.words}>{halt.note}</Label>
+        </View>
+      )}
     </View>
   );
 }
@@ -80,8 +91,16 @@ export default function ReelPicture({ reel, place, onRetry }: ReelPictureProps):
 const styles = StyleSheet.create({
   backdrop: { opacity: 0.35 },
   centre: { alignItems: 'center', justifyContent: 'center' },
+  note: {
+    flexDirection: 'row',
+    alignSelf: 'center',
+    gap: SPACE.sm,
+    maxWidth: '90%',
+    marginTop: SPACE.lg,
+    pointerEvents: 'none',
+  },
+  words: { flexShrink: 1 },
   halt: {
-    maxWidth: 220,
     alignItems: 'center',
     padding: SPACE.md,
     borderRadius: RADIUS.dialog,

@@ -4,6 +4,7 @@ import SeekBar from '@/components/player/SeekBar';
 import VideoSurface from '@/components/player/VideoSurface';
 import IconButton from '@/components/ui/IconButton';
 import Label from '@/components/ui/Label';
+import Spinner from '@/components/ui/Spinner';
 import { RADIUS, SPACE } from '@/constants/metrics';
 import { VIDEO_GROUND } from '@/constants/player';
 import { useIsInFront } from '@/hooks/use-is-in-front';
@@ -61,6 +62,11 @@ export default function ReelPreview(props: ReelPreviewProps): ReactNode {
           onBuffering={() => undefined}
           onFailed={() => setStage('failed')}
         />
+        {stage === 'loading' && (
+          <View style={StyleSheet.absoluteFill}>
+            <Spinner />
+          </View>
+        )}
       </View>
       <View style={styles.controls}>
         <IconButton

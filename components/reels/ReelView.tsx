@@ -13,7 +13,8 @@ import ReelCaption from './ReelCaption';
 import type { ReelDialog } from './ReelDialogs';
 import ReelPicture, { type ReelPlace } from './ReelPicture';
 
-const SHADE_HEIGHT = 220;
+/** How far above the caption its shade begins. */
+const FADE_HEIGHT = 48;
 
 interface ReelViewProps {
   reel: Reel;
@@ -32,12 +33,8 @@ export default function ReelView({ reel: listed, place, onOpen }: ReelViewProps)
     <PaletteContext value={PALETTES.dark}>
       <View role="group" aria-label={`Reel from ${reel.titleName}`} style={styles.reel}>
         <ReelPicture reel={reel} place={place} onRetry={() => void fresh.refetch()} />
-        <LinearGradient
-          colors={['#00000000', VIDEO_SHADE]}
-          locations={[0, 0.3]}
-          style={[styles.shade, hasMiniPlayer && styles.tallShade]}
-        />
         <View style={[styles.overlay, hasMiniPlayer && styles.raised]}>
+          <LinearGradient colors={['#00000000', VIDEO_SHADE]} locations={[0, 0.25]} style={styles.shade} />
           <ReelCaption reel={reel} />
           <ReelActions reel={reel} onOpen={(kind) => onOpen({ kind, reel })} />
         </View>
@@ -48,8 +45,7 @@ export default function ReelView({ reel: listed, place, onOpen }: ReelViewProps)
 
 const styles = StyleSheet.create({
   reel: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden', backgroundColor: VIDEO_GROUND },
-  shade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: SHADE_HEIGHT, pointerEvents: 'none' },
-  tallShade: { height: SHADE_HEIGHT + LIST_END_SPACE },
+  shade: { position: 'absolute', top: -FADE_HEIGHT, left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   overlay: {
     flexDirection: 'row',
     alignItems: 'flex-end',

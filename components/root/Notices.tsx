@@ -48,7 +48,8 @@ export default function Notices(): ReactNode {
       </View>
     );
   }
-  return <Toast config={{ notice: draw, failure: draw }} topOffset={top + 60} />;
+  // Until the first notice, the library draws its own unseen `success`, which is wider than a small phone.
+  return <Toast config={{ success: draw, notice: draw, failure: draw }} topOffset={top + 60} />;
 }
 
 const styles = StyleSheet.create({

@@ -25,7 +25,7 @@ export default function ReportPreview({ preview: { text, media } }: ReportPrevie
         // Shown whole, and kept out of the device's disk cache.
         <Image
           source={{ uri: absoluteUrl(media.url) }}
-          alt="The reported picture"
+          accessibilityLabel="The reported picture"
           contentFit="contain"
           cachePolicy="memory"
           style={styles.media}

@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.sm,
     marginHorizontal: GUTTER,
-    marginBottom: SPACE.md,
+    marginVertical: SPACE.xs,
   },
   text: { flex: 1 },
 });

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import IconButton from '@/components/ui/IconButton';
-import ImageRow from '@/components/ui/ImageRow';
+import ImageRow, { useRowImageWidth } from '@/components/ui/ImageRow';
 import Label from '@/components/ui/Label';
-import { ROW_HEIGHT, TOUCH_SIZE } from '@/constants/metrics';
+import { TOUCH_SIZE } from '@/constants/metrics';
 import type { LocalClock } from '@/hooks/use-local-clock';
 import { usePalette } from '@/hooks/use-palette';
 import { useBell } from '@/hooks/use-schedule';
@@ -30,6 +30,7 @@ export default function ReleaseRow({ item, clock, showsDay, onEdit }: ReleaseRow
   const bell = useBell(item);
   const status = statusOf(item, clock);
   const backgroundColor = usePalette().filled;
+  const left = (useRowImageWidth() - TOUCH_SIZE) / 2;
   const when = showsDay ? clock.dayAndTimeOf(item.airsAt) : clock.timeOf(item.airsAt);
   const detail = [when, nameRelease(item), milestone && MILESTONES[milestone]].filter(Boolean).join(' · ');
   const standing = behind > 0 ? `${status.text} · ${behind} behind` : status.text;
@@ -49,7 +50,7 @@ export default function ReleaseRow({ item, clock, showsDay, onEdit }: ReleaseRow
               tone="onFilled"
               label={`Play ${titleName}`}
               onPress={() => openPlayer(episodeId)}
-              style={[styles.play, { backgroundColor }]}
+              style={[styles.play, { backgroundColor, left }]}
             />
           )}
           <View>
@@ -87,5 +88,5 @@ export default function ReleaseRow({ item, clock, showsDay, onEdit }: ReleaseRow
 
 const styles = StyleSheet.create({
   // On the cover: three buttons side by side would leave a narrow phone no room for the name.
-  play: { position: 'absolute', left: (ROW_HEIGHT - TOUCH_SIZE) / 2, borderRadius: TOUCH_SIZE / 2 },
+  play: { position: 'absolute', borderRadius: TOUCH_SIZE / 2 },
 });

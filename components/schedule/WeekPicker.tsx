@@ -22,6 +22,8 @@ const write = (date: string, pattern: string): string => format(parseISO(date), 
 
 export default function WeekPicker({ date, today, week, onChange }: WeekPickerProps): ReactNode {
   const monday = mondayOf(date);
+  const sunday = shiftDate(monday, 6);
+  const isThisYear = write(sunday, 'yyyy') === write(today, 'yyyy');
   const dates = weekDates(date);
   // On a narrow phone the days reach into the gutters, so that each stays wide enough for a thumb.
   const marginHorizontal = Math.min(0, (useWindowDimensions().width - 7 * TOUCH_SIZE) / 2 - GUTTER);
@@ -37,8 +39,8 @@ export default function WeekPicker({ date, today, week, onChange }: WeekPickerPr
   return (
     <View>
       <View style={styles.weeks}>
-        <Label size="control" bold style={styles.range}>
-          {write(monday, 'd MMM')} – {write(shiftDate(monday, 6), 'd MMM yyyy')}
+        <Label size="control" bold maxFontSizeMultiplier={1.2} style={styles.range}>
+          {write(monday, 'd MMM')} – {write(sunday, isThisYear ? 'd MMM' : 'd MMM yyyy')}
         </Label>
         {!dates.includes(today) && <Button kind="plain" label="Today" onPress={() => onChange(today)} />}
         <IconButton icon="chevron-left" label="Previous week" onPress={() => onChange(shiftDate(date, -7))} />

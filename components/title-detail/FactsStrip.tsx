@@ -41,5 +41,5 @@ export default function FactsStrip({ title }: FactsStripProps): ReactNode {
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', padding: SPACE.md, borderRadius: RADIUS.card },
-  fact: { flex: 1 },
+  fact: { flexGrow: 1, flexShrink: 1 },
 });

@@ -39,20 +39,20 @@ export default function PosterCard({
     <View style={[styles.card, { backgroundColor }, style]}>
       <Touchable role="link" label={title.name} onPress={() => router.push(`/title/${title.id}`)}>
         <Picture url={title.coverUrl} name={title.name} initialsSize={48} style={styles.cover} />
-        <View style={[styles.pill, { backgroundColor }]}>
-          <Label size="caption" bold tone="accentText" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-            {pill[0]}
-          </Label>
-          <Label size="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-            {pill[1]}
-          </Label>
-        </View>
         <View style={styles.name}>
           <Label bold centered numberOfLines={2}>
             {title.name}
           </Label>
         </View>
       </Touchable>
+      <View style={[styles.pill, { backgroundColor }]}>
+        <Label size="caption" bold tone="accentText" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          {pill[0]}
+        </Label>
+        <Label size="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          {pill[1]}
+        </Label>
+      </View>
       <View style={styles.toggle}>{corner ?? <PlanToggle title={title} />}</View>
     </View>
   );
@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
   cover: { height: COVER_HEIGHT },
   pill: {
     position: 'absolute',
+    pointerEvents: 'none',
     top: SPACE.sm,
     left: SPACE.sm,
     right: SPACE.sm,

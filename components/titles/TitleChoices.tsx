@@ -19,13 +19,14 @@ export default function TitleChoices({ onPick }: TitleChoicesProps): ReactNode {
       <QueryList
         query={titles}
         empty={{ icon: 'magnify', title: 'No titles found', detail: 'Try another name.' }}
+        pairsUp
         keyExtractor={(title) => title.id}
         renderItem={({ item }) => (
           <ImageRow
             imageUrl={item.coverUrl}
             title={item.name}
             detail={item.genres.join(' · ')}
-            spokenLabel={item.name}
+
             onPress={() => onPick(item)}
           />
         )}

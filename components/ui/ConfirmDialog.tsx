@@ -65,8 +65,9 @@ export default function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  dialog: { width: '80%', maxWidth: 420, maxHeight: '90%', borderRadius: RADIUS.dialog },
+  dialog: { width: '80%', minWidth: 288, maxWidth: 420, maxHeight: '90%', borderRadius: RADIUS.dialog },
   content: { padding: SPACE.lg, paddingTop: SPACE.xl, gap: SPACE.md },
-  buttons: { flexDirection: 'row', gap: SPACE.sm, marginTop: SPACE.sm },
-  button: { flex: 1, paddingHorizontal: SPACE.xs },
+  // Side by side and equal, until a label needs more than half the width.
+  buttons: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: SPACE.sm, marginTop: SPACE.sm },
+  button: { flexGrow: 1, minWidth: '48%', paddingHorizontal: SPACE.sm },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { GUTTER, RADIUS, ROW_HEIGHT, SPACE } from '@/constants/metrics';
 import { usePalette } from '@/hooks/use-palette';
+import { useRoom } from '@/hooks/use-room';
 import Label from './Label';
 import Picture from './Picture';
 import Touchable from './Touchable';
@@ -22,6 +23,11 @@ interface ImageRowProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** A narrower picture leaves a tight row enough room for its words. */
+export function useRowImageWidth(): number {
+  return useRoom() === 'tight' ? 56 : ROW_HEIGHT;
+}
+
 export default function ImageRow(props: ImageRowProps): ReactNode {
   const {
     imageUrl,
@@ -36,6 +42,7 @@ export default function ImageRow(props: ImageRowProps): ReactNode {
     style,
   } = props;
   const palette = usePalette();
+  const width = useRowImageWidth();
   return (
     <View style={[styles.row, { backgroundColor: palette.surface }, style]}>
       <Touchable
@@ -44,13 +51,13 @@ export default function ImageRow(props: ImageRowProps): ReactNode {
         onLongPress={onLongPress}
         style={styles.main}
       >
-        <Picture url={imageUrl} name={imageName} style={styles.image} />
+        <Picture url={imageUrl} name={imageName} initialsSize={width * 0.35} style={{ width }} />
         <View style={styles.text}>
           <Label bold numberOfLines={2}>
             {title}
           </Label>
           {detail !== undefined && (
-            <Label size="caption" tone="muted" numberOfLines={2}>
+            <Label size="caption" tone="muted" numberOfLines={3}>
               {detail}
             </Label>
           )}
@@ -72,7 +79,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   main: { flex: 1, alignSelf: 'stretch', flexDirection: 'row', minHeight: ROW_HEIGHT },
-  image: { width: ROW_HEIGHT },
   text: {
     flex: 1,
     justifyContent: 'center',

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { GUTTER, SPACE } from '@/constants/metrics';
 import { usePalette } from '@/hooks/use-palette';
 import CountBadge from './CountBadge';
@@ -16,6 +16,8 @@ interface MenuRowProps {
   count?: number;
   destructive?: boolean;
   onPress?(): void;
+  /** A press on the words of a row whose own control, at the right, is what a screen reader finds. */
+  onPressWords?(): void;
   /** Controls at the right, in place of the chevron. */
   trailing?: ReactNode;
 }
@@ -28,6 +30,7 @@ export default function MenuRow({
   count = 0,
   destructive,
   onPress,
+  onPressWords,
   trailing,
 }: MenuRowProps): ReactNode {
   const palette = usePalette();
@@ -35,14 +38,10 @@ export default function MenuRow({
     <>
       {icon ? <Icon name={icon} size={24} tone={destructive ? 'danger' : 'accent'} /> : leading}
       <View style={styles.text}>
-        <Label size="control" bold tone={destructive ? 'danger' : 'text'} numberOfLines={2}>
+        <Label size="control" bold tone={destructive ? 'danger' : 'text'} numberOfLines={3}>
           {title}
         </Label>
-        {detail !== undefined && (
-          <Label tone="muted" numberOfLines={3}>
-            {detail}
-          </Label>
-        )}
+        {detail !== undefined && <Label tone="muted">{detail}</Label>}
       </View>
       <CountBadge count={count} />
       {onPress && !trailing && <Icon name="chevron-right" tone="muted" />}
@@ -55,6 +54,10 @@ export default function MenuRow({
         <Touchable label={spokenLabel} onPress={() => onPress()} style={styles.main}>
           {content}
         </Touchable>
+      ) : onPressWords ? (
+        <Pressable accessible={false} tabIndex={-1} onPress={onPressWords} style={styles.main}>
+          {content}
+        </Pressable>
       ) : (
         <View style={styles.main}>{content}</View>
       )}

@@ -6,6 +6,8 @@ import Label from './Label';
 import Sheet from './Sheet';
 import Touchable from './Touchable';
 
+const ICON_SIZE = 22;
+
 export interface SheetOption {
   label: string;
   detail?: string;
@@ -28,31 +30,31 @@ export default function OptionSheet({ title, options, onClose }: OptionSheetProp
   return (
     <Sheet title={title} onClose={onClose}>
       {options.map(({ label, detail, icon, checked, destructive, disabled, onPress }, index) => (
-        <Touchable
-          key={index}
-          label={label}
-          role={checked === undefined ? 'button' : 'radio'}
-          aria-checked={checked}
-          disabled={disabled}
-          onPress={() => {
-            onClose();
-            onPress();
-          }}
-          style={styles.option}
-        >
-          {icon && <Icon name={icon} tone={destructive ? 'danger' : 'accent'} />}
-          <View style={styles.text}>
-            <Label size="control" bold={checked} tone={destructive ? 'danger' : 'text'}>
+        <View key={index}>
+          <Touchable
+            label={label}
+            role={checked === undefined ? 'button' : 'radio'}
+            aria-checked={checked}
+            disabled={disabled}
+            onPress={() => {
+              onClose();
+              onPress();
+            }}
+            style={styles.option}
+          >
+            {icon && <Icon name={icon} size={ICON_SIZE} tone={destructive ? 'danger' : 'accent'} />}
+            <Label style={styles.text} size="control" bold={checked} tone={destructive ? 'danger' : 'text'}>
               {label}
             </Label>
-            {detail !== undefined && (
-              <Label size="caption" tone="muted">
-                {detail}
-              </Label>
-            )}
-          </View>
-          {checked && <Icon name="check" tone="accent" />}
-        </Touchable>
+
+            {checked && <Icon name="check" tone="accent" />}
+          </Touchable>
+          {detail !== undefined && (
+            <Label size="caption" tone="muted" style={[styles.detail, icon && styles.besideIcon]}>
+              {detail}
+            </Label>
+          )}
+        </View>
       ))}
     </Sheet>
   );
@@ -67,5 +69,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     paddingVertical: SPACE.xs,
   },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
+  detail: { marginTop: -SPACE.md, marginBottom: SPACE.sm, marginHorizontal: GUTTER, pointerEvents: 'none' },
+  besideIcon: { marginLeft: GUTTER + ICON_SIZE + SPACE.lg },
 });

@@ -21,7 +21,13 @@ export default function PageHeader({ title, hasBack, actions }: PageHeaderProps)
   return (
     <View style={[styles.header, !hasBack && styles.inset]}>
       {hasBack && <IconButton icon="arrow-left" label="Back" onPress={goBack} />}
-      <Label role="heading" size={hasBack ? 'shelf' : 'section'} numberOfLines={1} style={styles.title}>
+      <Label
+        role="heading"
+        size={hasBack ? 'shelf' : 'section'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        style={styles.title}
+      >
         {title}
       </Label>
       {actions}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { PAGE_MAX_WIDTH, RADIUS } from '@/constants/metrics';
+import { PAGE_MAX_WIDTH, RADIUS, SHEET_MAX_WIDTH } from '@/constants/metrics';
 import { usePalette } from '@/hooks/use-palette';
 import IconButton from './IconButton';
 import Overlay from './Overlay';
@@ -75,6 +75,12 @@ export default function PickerPage({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  sheet: { borderTopLeftRadius: RADIUS.dialog, borderTopRightRadius: RADIUS.dialog },
+  sheet: {
+    width: '100%',
+    maxWidth: SHEET_MAX_WIDTH,
+    alignSelf: 'center',
+    borderTopLeftRadius: RADIUS.dialog,
+    borderTopRightRadius: RADIUS.dialog,
+  },
   column: { flex: 1, width: '100%', maxWidth: PAGE_MAX_WIDTH, alignSelf: 'center' },
 });

@@ -3,7 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { absoluteUrl } from '@/store/session-store';
-import Label from './Label';
+import Lettering from './Lettering';
 
 interface PictureProps {
   url: string | null | undefined;
@@ -41,16 +41,14 @@ export default function Picture({ url, name, initialsSize = 28, style }: Picture
         end={{ x: 1, y: 1 }}
         style={StyleSheet.absoluteFill}
       />
-      <Label
-        bold
-        tone="onFilled"
-        allowFontScaling={false}
-        style={{ fontSize: initialsSize, lineHeight: initialsSize * 1.25 }}
-      >
-        {initialsOf(name)}
-      </Label>
+      <Lettering text={initialsOf(name)} size={initialsSize} />
       {source && (
-        <Image source={source} recyclingKey={source.cacheKey} alt="" style={StyleSheet.absoluteFill} />
+        <Image
+          source={source}
+          recyclingKey={source.cacheKey}
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
       )}
     </View>
   );

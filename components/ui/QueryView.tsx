@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { describeError } from '@/hooks/notices';
-import { RefusalError } from '@/types/refusal';
+import { describeError, isMissing } from '@/hooks/notices';
 import NeedsConnection from './NeedsConnection';
 import { goBack } from './PageHeader';
 import Spinner from './Spinner';
@@ -16,11 +15,6 @@ export interface QueryState<Data> {
 interface QueryViewProps<Data> {
   query: QueryState<Data>;
   children(data: Data): ReactNode;
-}
-
-/** Trying again cannot help with a mistyped address, or with something that has been removed. */
-function isMissing(error: unknown): boolean {
-  return error instanceof RefusalError && (error.code === 'not_found' || error.field === 'id');
 }
 
 /** Shows the data if there is any, even old; otherwise why there is none. */

@@ -1,11 +1,12 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { CONTROL_HEIGHT, RADIUS } from '@/constants/metrics';
+import { CONTROL_HEIGHT, RADIUS, SPACE } from '@/constants/metrics';
 import { usePalette } from '@/hooks/use-palette';
 import Label from './Label';
 import Touchable from './Touchable';
 
 const SLIDE = { duration: 180, useNativeDriver: Platform.OS !== 'web' };
+const LETTER_WIDTH = 8;
 
 export interface Segment<Value> {
   value: Value;
@@ -34,6 +35,11 @@ export default function SegmentedControl<Value extends string | number>({
   const palette = usePalette();
   const [trackWidth, setTrackWidth] = useState(0);
   const width = trackWidth / segments.length;
+  // Text grows with the device's setting only while its longest word still fits a segment.
+  const longestWord = Math.max(
+    ...segments.flatMap(({ label: text }) => text.split(' ').map((word) => word.length)),
+  );
+  const largestScale = Math.max(1, Math.min(1.5, (width - SPACE.sm) / (longestWord * LETTER_WIDTH)));
   const index = segments.findIndex((segment) => segment.value === value);
   const [place] = useState(() => new Animated.Value(index));
   useEffect(() => Animated.timing(place, { ...SLIDE, toValue: index }).start(), [index, place]);
@@ -56,14 +62,19 @@ export default function SegmentedControl<Value extends string | number>({
           onPress={() => onChange(segment.value)}
           style={styles.segment}
         >
-          <Label bold centered maxFontSizeMultiplier={1.4} tone={segment.value === value ? 'text' : 'muted'}>
+          <Label
+            bold
+            centered
+            maxFontSizeMultiplier={largestScale}
+            tone={segment.value === value ? 'text' : 'muted'}
+          >
             {segment.label}
           </Label>
           {segment.caption !== undefined && (
             <Label
               size="caption"
               centered
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={largestScale}
               tone={segment.value === value ? 'text' : 'muted'}
             >
               {segment.caption}

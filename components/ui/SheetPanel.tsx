@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GUTTER, RADIUS, SPACE } from '@/constants/metrics';
+import { GUTTER, RADIUS, SHEET_MAX_WIDTH, SPACE } from '@/constants/metrics';
 import { usePalette } from '@/hooks/use-palette';
 import IconButton from './IconButton';
 import Label from './Label';
@@ -19,7 +19,8 @@ export interface SheetProps {
 export default function SheetPanel({ title, onClose, children }: SheetProps): ReactNode {
   const palette = usePalette();
   const { bottom, left, right } = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const marginHorizontal = Math.max(0, (width - SHEET_MAX_WIDTH) / 2);
   return (
     <Overlay label={title} onClose={onClose}>
       <GestureHandlerRootView style={[styles.fill, { backgroundColor: palette.scrim }]}>
@@ -33,17 +34,17 @@ export default function SheetPanel({ title, onClose, children }: SheetProps): Re
           maxDynamicContentSize={height * 0.85}
           handleComponent={null}
           backgroundComponent={null}
-          style={[styles.sheet, { backgroundColor: palette.page }]}
+          style={[styles.sheet, { backgroundColor: palette.page, marginHorizontal }]}
         >
           <BottomSheetScrollView
             contentContainerStyle={{
               paddingBottom: bottom + SPACE.sm,
-              paddingLeft: left,
-              paddingRight: right,
+              paddingLeft: Math.max(0, left - marginHorizontal),
+              paddingRight: Math.max(0, right - marginHorizontal),
             }}
           >
             <View style={styles.header}>
-              <Label role="heading" size="shelf" style={styles.fill}>
+              <Label role="heading" size="shelf" style={styles.title}>
                 {title}
               </Label>
               <IconButton icon="close" label="Close" onPress={onClose} />
@@ -58,6 +59,7 @@ export default function SheetPanel({ title, onClose, children }: SheetProps): Re
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   sheet: { borderTopLeftRadius: RADIUS.dialog, borderTopRightRadius: RADIUS.dialog },
   header: { flexDirection: 'row', alignItems: 'center', padding: SPACE.sm, paddingLeft: GUTTER },
 });

@@ -20,6 +20,7 @@ export default function SwitchRow({ value, onChange, ...row }: SwitchRowProps): 
   return (
     <MenuRow
       {...row}
+      onPressWords={() => onChange(!value)}
       trailing={
         <Switch aria-label={row.title} value={value} onValueChange={onChange} trackColor={track} {...thumb} />
       }

@@ -101,7 +101,8 @@ test('a clan is created, found and joined; a picture post arrives live; the owne
   await press(owner, 'Create clan');
   await owner.getByRole('alert').getByText('Choose a title.').waitFor();
   await press(owner, 'Choose a title');
-  await press(owner, 'Paper Lanterns', 'Create clan');
+  await owner.getByRole('button', { name: /^Paper Lanterns/ }).click();
+  await press(owner, 'Create clan');
   await owner.getByText('No posts yet').waitFor();
 
   await press(joiner, 'Discover clans');

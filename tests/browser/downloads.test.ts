@@ -28,7 +28,7 @@ async function begin(episodeCount: number, preferences = {}) {
     user.put(`/progress/${episodes[number - 1].id}`, { positionSec, updatedAt: new Date().toISOString() });
   return { titleId, user, episodes, page, saveAt };
 }
-const row = (number: number, rest = '') => new RegExp(`^Night Flight, episode ${number}, ${rest}`);
+const row = (number: number, rest = '') => new RegExp(`^Night Flight, episode ${number}, .*${rest}`);
 const storedEpisodes = (page) =>
   page.evaluate(async () => (await caches.keys()).filter((name) => name.startsWith('download:')).length);
 const seekToEnd = (page) => page.evaluate(() => void (document.querySelector('video').currentTime = 299));

@@ -102,8 +102,8 @@ test('the mini-player keeps the same stream across tabs, and swiping it away sav
   expect(await page.locator('video').getAttribute('src')).toBe(source);
 
   const leftAt = await clock(page);
-  await button(page, 'Expand player').hover();
-  const strip = (await button(page, 'Expand player').boundingBox())!;
+  await button(page, /^Expand player/).hover();
+  const strip = (await button(page, /^Expand player/).boundingBox())!;
   await page.mouse.down();
   await page.mouse.move(385, strip.y + 40, { steps: 10 });
   await page.mouse.up();

@@ -9,7 +9,7 @@ import { players } from './support/expo-video';
 import { narrowToHermes } from './support/hermes';
 import { microphone } from './support/native-audio';
 import { press, pressAndroidBack, see, type } from './support/phone-screen';
-import { memberScreens } from './support/screens';
+import { memberScreens } from '../support/screens';
 import { NEWCOMER, withRealServer } from './support/with-server';
 
 jest.mock('expo-notifications', () => require('./support/expo-notifications'));

@@ -2,9 +2,10 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Icon, { type IconName } from '@/components/ui/Icon';
+import TabIcon from '@/components/root/TabIcon';
+import type { IconName } from '@/components/ui/Icon';
 import { TAB_BAR_HEIGHT } from '@/constants/metrics';
-import { FONTS, TYPE_SCALE } from '@/constants/typography';
+import { TYPE_SCALE } from '@/constants/typography';
 import { useUnreadTotal } from '@/hooks/use-chats';
 import { usePalette } from '@/hooks/use-palette';
 
@@ -20,11 +21,7 @@ export default function MainTabs(): ReactNode {
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
   const unread = useUnreadTotal();
-  const chatsBadge = unread > 0 && {
-    tabBarBadge: unread > 99 ? '99+' : unread,
-    tabBarBadgeStyle: { fontFamily: FONTS.bold, backgroundColor: palette.filled, color: palette.onFilled },
-    tabBarAccessibilityLabel: `Chats, ${unread} unread`,
-  };
+  const countOf = (name: string): number => (name === 'chats' ? unread : 0);
   return (
     <Tabs
       screenOptions={{
@@ -32,6 +29,8 @@ export default function MainTabs(): ReactNode {
         tabBarActiveTintColor: palette.accentText,
         tabBarInactiveTintColor: palette.idleTab,
         tabBarLabelPosition: 'below-icon',
+        // Five labels share the width, so larger ones would only be cut short.
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: TYPE_SCALE.caption,
         tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + bottom, backgroundColor: palette.tabBar }],
       }}
@@ -42,9 +41,8 @@ export default function MainTabs(): ReactNode {
           name={name}
           options={{
             title,
-            tabBarAccessibilityLabel: title,
-            tabBarIcon: ({ color }) => <Icon name={icon} color={color} />,
-            ...(name === 'chats' && chatsBadge),
+            tabBarAccessibilityLabel: countOf(name) > 0 ? `${title}, ${unread} unread` : title,
+            tabBarIcon: ({ color }) => <TabIcon icon={icon} color={color} count={countOf(name)} />,
           }}
         />
       ))}

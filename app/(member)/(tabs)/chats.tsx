@@ -7,6 +7,7 @@ import Page from '@/components/ui/Page';
 import QueryList from '@/components/ui/QueryList';
 import type { StateMessageProps } from '@/components/ui/StateMessage';
 import { useChats } from '@/hooks/use-chats';
+import { useFriendRequests } from '@/hooks/use-friends';
 import { useLocalClock } from '@/hooks/use-local-clock';
 
 const openFriends = (): void => router.push('/friends');
@@ -20,10 +21,11 @@ const NO_CHATS: StateMessageProps = {
 
 export default function ChatsTab(): ReactNode {
   const chats = useChats();
+  const requests = useFriendRequests('received').data?.length;
   const clock = useLocalClock();
   const links = (
     <>
-      <IconButton icon="account-multiple-outline" label="Friends" onPress={openFriends} />
+      <IconButton icon="account-multiple-outline" label="Friends" count={requests} onPress={openFriends} />
       <IconButton icon="shield-account-outline" label="Clans" onPress={() => router.push('/clans')} />
       <IconButton icon="popcorn" label="Watch parties" onPress={() => router.push('/parties')} />
     </>

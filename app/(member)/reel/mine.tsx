@@ -13,6 +13,7 @@ export default function OwnReelsPage(): ReactNode {
     <Page title="My reels">
       <QueryList
         query={reels}
+        pairsUp
         keyExtractor={(reel) => reel.id}
         renderItem={({ item }) => <OwnReelRow reel={item} onDelete={() => setDeletingId(item.id)} />}
         empty={{
