@@ -31,8 +31,8 @@ const TASKS = {
   },
   async test() {
     await setUp(['ffmpeg', 'chromium', 'postgresql', 'redis']);
-    run('npx vitest run --maxWorkers=2');
-    run('npx jest --maxWorkers=2');
+    run(`npx vitest run --maxWorkers=2 ${taskArguments.join(' ')}`);
+    if (taskArguments.length === 0) run('npx jest --maxWorkers=2');
   },
   /** npm calls this after every install too, but only a package that is being made needs the builds. */
   async prepare() {

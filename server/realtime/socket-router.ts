@@ -82,6 +82,8 @@ export function attachSockets(httpServer: HttpServer, context: ServerContext): C
   io.on('connection', (socket) => {
     const connection: Connection = { caller: socket.data.caller, socket };
     void socket.join([userRoom(connection.caller.id), sessionRoom(connection.caller.sessionId)]);
+    // A sign-in that ended during the handshake found no socket in its room to close.
+    callerOfSession(context, connection.caller.sessionId).catch(() => socket.conn.close());
     // One at a time, so that a socket's events take effect in the order that they were sent.
     let queue: Promise<unknown> = Promise.resolve();
     socket.onAny((name: string, ...args: unknown[]) => {

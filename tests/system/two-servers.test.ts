@@ -41,6 +41,22 @@ test('friends on different servers see each other online, and chat', async () =>
   }
 });
 
+test('a call is rung, answered, routed and ended across the servers', async () => {
+  const { callId } = await akis.emitWithAck('call:offer', { calleeId: ben.id, kind: 'video', sdp: 'offer' });
+  await expect.poll(() => bens.received('call:offer')).toMatchObject([{ callId, sdp: 'offer' }]);
+  await bens.emitWithAck('call:answer', { callId, sdp: 'answer' });
+  await expect.poll(() => akis.received('call:answer')).toEqual([{ callId, sdp: 'answer' }]);
+  for (const [from, to] of [
+    [akis, bens],
+    [bens, akis],
+  ]) {
+    await from.emitWithAck('call:ice', { callId, candidate: { candidate: from.id } });
+    await expect.poll(() => to.received('call:ice')).toMatchObject([{ candidate: { candidate: from.id } }]);
+  }
+  await akis.emitWithAck('call:end', { callId });
+  await expect.poll(() => bens.received('call:end')).toEqual([{ callId, reason: 'hungUp' }]);
+});
+
 test('each release is announced once, whichever server takes its job', async () => {
   const titles = await Promise.all(Array.from({ length: 12 }, () => addTitle(cluster.db)));
   for (const title of titles) for (const user of [aki, ben]) await follow(cluster.context, user, title);
