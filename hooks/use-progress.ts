@@ -6,6 +6,7 @@ import { accountWrites } from '@/services/account-writes';
 import * as api from '@/services/progress-api';
 import type { ProgressLedger } from '@/services/progress-ledger';
 import type { Progress, Viewing, WatchedMark } from '@/types/progress';
+import { KEPT_ON_DEVICE } from './query-cache';
 import { useUserId } from './use-account';
 import { usePagedQuery, type PagedQuery } from './use-paged-query';
 
@@ -49,7 +50,11 @@ export function useMarkEpisode(episodeId: string): (mark: Omit<WatchedMark, 'upd
 }
 
 export function useContinueWatching(): UseQueryResult<Viewing[]> {
-  return useQuery({ queryKey: [...VIEWINGS_KEY, 'continue'], queryFn: api.fetchContinueWatching });
+  return useQuery({
+    ...KEPT_ON_DEVICE,
+    queryKey: [...VIEWINGS_KEY, 'continue'],
+    queryFn: api.fetchContinueWatching,
+  });
 }
 
 export function useDismissTitle(): (titleId: string) => void {

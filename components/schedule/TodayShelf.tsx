@@ -12,6 +12,9 @@ import { useWeek } from '@/hooks/use-schedule';
 import { nameRelease } from '@/rules/release-wording';
 import { keyOf, statusOf } from './release-status';
 
+/** A shelf draws every card at once. Schedule lists the whole day. */
+const MAX_CARDS = 20;
+
 const openSchedule = (): void => router.push('/schedule');
 
 export default function TodayShelf(): ReactNode {
@@ -32,7 +35,7 @@ export default function TodayShelf(): ReactNode {
   }
   return (
     <Shelf title="Today" onSeeAll={openSchedule}>
-      {items.map((item) => {
+      {items.slice(0, MAX_CARDS).map((item) => {
         const { text, tone } = statusOf(item, clock);
         const detail = `${clock.timeOf(item.airsAt)} · ${nameRelease(item)}`;
         return (

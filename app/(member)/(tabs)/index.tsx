@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import ContinueWatching from '@/components/home/ContinueWatching';
 import GenrePicks from '@/components/home/GenrePicks';
 import HeaderLinks from '@/components/home/HeaderLinks';
@@ -12,6 +12,8 @@ import { useLibrary } from '@/hooks/use-library';
 
 export default function HomeTab(): ReactNode {
   const isLibraryEmpty = useLibrary().data?.length === 0;
+  // Continue Watching is drawn first, and the shelves below it straight after.
+  const showsShelves = useDeferredValue(true, false);
   const actions = (
     <>
       <IconButton icon="bell-outline" label="Alerts" onPress={() => router.push('/alerts')} />
@@ -21,9 +23,14 @@ export default function HomeTab(): ReactNode {
   return (
     <Page title="Home" place="tab" layout="scroll" actions={actions}>
       <ContinueWatching />
-      <RecommendedShelf />
-      {isLibraryEmpty ? <GenrePicks /> : <TodayShelf />}
-      <LatestNews />
+      {showsShelves && (
+        <>
+          {' '}
+          <RecommendedShelf />
+          {isLibraryEmpty ? <GenrePicks /> : <TodayShelf />}
+          <LatestNews />
+        </>
+      )}
     </Page>
   );
 }
