@@ -49,6 +49,8 @@ export function keepRealtimeConnected(): () => void {
   }
   const onError = (error: Error & { data?: Refusal }): void => {
     if (!socket.active) void recover(error.data?.code === 'unauthenticated');
+    // An answer that was already on its way when the link went may have passed for being online.
+    else if (connectionState.getState().isOnline) probeServer();
   };
   const onDisconnect = (): void => (socket.active ? probeServer() : void recover(true));
   socket.on('connect_error', onError).on('disconnect', onDisconnect).connect();

@@ -57,7 +57,7 @@ export async function startTestServer(
   function setClock(instant: number | string): void {
     clockShiftMs = new Date(instant).getTime() - Date.now();
     for (const user of users) {
-      const accessToken = accessTokens(context).issue(user.refreshToken.split('.')[0]);
+      const accessToken = accessTokens(context).issue(user.refreshToken.split('.')[0]!);
       Object.assign(user, clientFor(url, accessToken), { accessToken });
     }
   }
