@@ -25,7 +25,6 @@ export default function HomeTab(): ReactNode {
       <ContinueWatching />
       {showsShelves && (
         <>
-          {' '}
           <RecommendedShelf />
           {isLibraryEmpty ? <GenrePicks /> : <TodayShelf />}
           <LatestNews />
