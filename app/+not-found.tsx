@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import Page from '@/components/ui/Page';
+import { goToFirstPage } from '@/components/ui/PageHeader';
 import StateMessage from '@/components/ui/StateMessage';
 
 export default function MissingPage(): ReactNode {
@@ -9,7 +9,7 @@ export default function MissingPage(): ReactNode {
       <StateMessage
         icon="map-marker-question"
         title="There is no such page"
-        action={{ label: 'Go to Home', onPress: () => router.replace('/') }}
+        action={{ label: 'Go to Home', onPress: goToFirstPage }}
       />
     </Page>
   );

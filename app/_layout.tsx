@@ -6,16 +6,14 @@ import Notices from '@/components/root/Notices';
 import SystemBars from '@/components/root/SystemBars';
 import { useAppStart } from '@/hooks/use-app-start';
 import { PaletteContext, useChosenPalette } from '@/hooks/use-palette';
-import { useSession } from '@/store/session-store';
+import { stageOf, useSession } from '@/store/session-store';
 
 export { default as ErrorBoundary } from '@/components/root/CrashPage';
 
 export default function AppRoot(): ReactNode {
   const isReady = useAppStart();
   const palette = useChosenPalette();
-  const stage = useSession(({ account }) =>
-    !account ? 'signedOut' : account.genres.length === 0 ? 'new' : 'member',
-  );
+  const stage = useSession(stageOf);
   if (!isReady) return null;
   return (
     <PaletteContext value={palette}>

@@ -21,7 +21,7 @@ export default function Bubble({ isOwn, isFilled, note, isFailure, children }: B
       <View style={[styles.bubble, { backgroundColor: isFilled ? palette.filled : palette.surface }]}>
         {children}
       </View>
-      <Label size="caption" tone={isFailure ? 'danger' : 'muted'}>
+      <Label size="caption" tone={isFailure ? 'danger' : 'muted'} style={isOwn && styles.ownNote}>
         {note}
       </Label>
     </View>
@@ -31,5 +31,6 @@ export default function Bubble({ isOwn, isFilled, note, isFailure, children }: B
 const styles = StyleSheet.create({
   line: { alignItems: 'flex-start', gap: 2, paddingHorizontal: GUTTER, paddingVertical: SPACE.xs },
   own: { alignItems: 'flex-end' },
+  ownNote: { textAlign: 'right' },
   bubble: { maxWidth: '85%', borderRadius: RADIUS.dialog, overflow: 'hidden' },
 });

@@ -61,6 +61,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     borderRadius: RADIUS.card,
   },
-  text: { flex: 1, padding: SPACE.md },
+  text: { flex: 1, minWidth: 0, padding: SPACE.md },
   action: { minHeight: CONTROL_HEIGHT, justifyContent: 'center', paddingHorizontal: SPACE.lg },
 });

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GUTTER, SPACE } from '@/constants/metrics';
+import { currentStage } from '@/store/session-store';
 import IconButton from './IconButton';
 import Label from './Label';
 
@@ -11,10 +12,16 @@ interface PageHeaderProps {
   actions?: ReactNode;
 }
 
-/** A page opened from a link has nothing behind it, and goes to Home. */
+const FIRST_PAGES = { signedOut: '/sign-in', new: '/onboarding', member: '/' } as const;
+
+export function goToFirstPage(): void {
+  router.replace(FIRST_PAGES[currentStage()]);
+}
+
+/** A page opened from a link has nothing behind it. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();
-  else router.replace('/');
+  else goToFirstPage();
 }
 
 export default function PageHeader({ title, hasBack, actions }: PageHeaderProps): ReactNode {
