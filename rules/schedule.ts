@@ -7,6 +7,7 @@ export const CORRECTION_MS = HOUR_MS;
 /** A slot this soon after a known release is that release, a little off its usual time. */
 const SAME_BROADCAST_MS = 12 * HOUR_MS;
 const WEEK_MS = 7 * DAY_MS;
+const MAX_REMEMBERED = 30_000;
 
 export interface Span {
   from: number;
@@ -35,6 +36,19 @@ export function spanAroundWeek(date: string): Span {
   return { from: monday - 15 * HOUR_MS, to: monday + WEEK_MS + 13 * HOUR_MS };
 }
 
+/** For zone arithmetic, which is slow, and asked the same things by every title or every viewer. */
+function remembered<Value>(known: Map<string, Value>, key: string, work: () => Value): Value {
+  let value = known.get(key);
+  if (value === undefined) {
+    if (known.size > MAX_REMEMBERED) known.clear();
+    known.set(key, (value = work()));
+  }
+  return value;
+}
+
+const releaseDays = new Map<string, string>();
+const slotInstants = new Map<string, number>();
+
 /** Asks which day each instant is on, rather than when a day starts: some days have no midnight. */
 export function sortIntoDays<Item extends { airsAt: string }>(
   items: Item[],
@@ -42,7 +56,12 @@ export function sortIntoDays<Item extends { airsAt: string }>(
   timeZone: string,
 ): { date: string; items: Item[] }[] {
   const days = new Map(weekDates(date).map((day) => [day, [] as Item[]]));
-  for (const item of items) days.get(localDate(Date.parse(item.airsAt), timeZone))?.push(item);
+  for (const item of items) {
+    const day = remembered(releaseDays, item.airsAt + timeZone, () =>
+      localDate(Date.parse(item.airsAt), timeZone),
+    );
+    days.get(day)?.push(item);
+  }
   return [...days].map(([day, ofDay]) => ({ date: day, items: ofDay }));
 }
 
@@ -53,19 +72,11 @@ export function wallClockToInstant(date: string, time: string, timeZone: string)
   return new TZDate(year, month - 1, day, hours, minutes, seconds, timeZone).getTime();
 }
 
-// Zone arithmetic is slow, and many titles share a slot.
-const slotInstants = new Map<string, number>();
-
 function slotInWeek(slot: Slot, monday: number): number {
-  const key = `${monday} ${slot.airingDay} ${slot.airingTime} ${slot.timezone}`;
-  let instant = slotInstants.get(key);
-  if (instant === undefined) {
-    if (slotInstants.size > 50_000) slotInstants.clear();
+  return remembered(slotInstants, `${monday} ${slot.airingDay} ${slot.airingTime} ${slot.timezone}`, () => {
     const date = new Date(monday + (slot.airingDay - 1) * DAY_MS).toISOString().slice(0, 10);
-    instant = wallClockToInstant(date, slot.airingTime, slot.timezone);
-    slotInstants.set(key, instant);
-  }
-  return instant;
+    return wallClockToInstant(date, slot.airingTime, slot.timezone);
+  });
 }
 
 /** The Monday, at 00:00 UTC, of the first week whose slot is at or after `instant`. */

@@ -31,6 +31,8 @@ export interface Feature {
   sockets?(router: SocketRouter, context: ServerContext): void;
   jobs?: AnyJob[];
   commands?(program: Command, run: CommandRunner): void;
+  /** Brings what the feature keeps in memory up to date, so that no caller has to wait for that. Runs often. */
+  warmUp?(context: ServerContext): Promise<unknown>;
   /** Runs once on a new database, in the order of server/features.ts. */
   addDemo?(context: ServerContext): Promise<void>;
   /** Runs inside the transaction that makes the episodes playable. */

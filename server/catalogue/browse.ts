@@ -29,29 +29,36 @@ const COMMON_GENRES = [
 async function playableFirst(db: Db, ids: readonly string[]): Promise<string[]> {
   const rows = await db.selectFrom('episodes').select('titleId').distinct().execute();
   const playable = new Set(rows.map((row) => row.titleId));
-  return [...ids.filter((id) => playable.has(id)), ...ids.filter((id) => !playable.has(id))];
+  const first: string[] = [];
+  const rest: string[] = [];
+  for (const id of ids) (playable.has(id) ? first : rest).push(id);
+  return first.concat(rest);
 }
 
-async function matchingIds(context: ServerContext, { q, genre, externalId }: TitleQuery): Promise<string[]> {
+async function matchingIds(
+  context: ServerContext,
+  { q, genre, externalId }: TitleQuery,
+): Promise<readonly string[]> {
   const { db } = context;
   const index = await currentIndex(context);
-  let ids = q?.trim() ? index.search(q) : await playableFirst(db, index.allIds());
+  const text = q?.trim();
+  let ids = text ? index.search(text) : index.allIds();
   if (genre) {
     const inGenre = index.idsInGenre(genre);
     ids = ids.filter((id) => inGenre.has(id));
   }
-  if (externalId === undefined) return ids;
+  if (externalId === undefined) return text ? ids : playableFirst(db, ids);
   const title = await db
     .selectFrom('titles')
     .select('id')
     .where('externalId', '=', externalId)
     .executeTakeFirst();
-  return ids.filter((id) => id === title?.id);
+  return title && ids.includes(title.id) ? [title.id] : [];
 }
 
 export async function pageOfTitles(
   context: ServerContext,
-  ids: string[],
+  ids: readonly string[],
   cursor: string | undefined,
 ): Promise<Paged<TitleSummary>> {
   const { items, nextCursor } = pageOfIds(ids, TITLES_PER_PAGE, cursor);

@@ -1,8 +1,12 @@
+import { hash } from 'node:crypto';
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { perContext, type ServerContext } from '@/server/context';
 import { inChunks } from '@/server/db/portable';
 import type { Db } from '@/server/db/schema';
-import { SearchIndex } from './search-index';
+import { NameIndex } from './name-index';
+import { SearchIndex, type Listing } from './search-index';
+
+const ROWS_AT_ONCE = 200;
 
 /** `altNames` and `genres` are JSON text, as stored. */
 export interface IndexedRow {
@@ -12,34 +16,52 @@ export interface IndexedRow {
   genres?: string;
 }
 
-async function buildIndex(rows: IndexedRow[]): Promise<SearchIndex> {
-  const index = new SearchIndex();
-  for (const chunk of inChunks(rows)) {
-    for (const { id, name, altNames, genres = '[]' } of chunk)
-      index.add({ id, name, altNames: JSON.parse(altNames), genres: JSON.parse(genres) });
-    await yieldToRequests();
-  }
-  return index;
+interface Build {
+  names: NameIndex;
+  listings: Map<string, Listing & { digest: string }>;
+  index: SearchIndex;
 }
 
-/** An index that each server keeps, and builds again once any process has changed the revision. */
+/** Indexes only the rows that the last build lacks, unless most of what that one holds is out of date. */
+async function build(rows: IndexedRow[], last: Build | undefined): Promise<Build> {
+  const reused = last && last.names.size <= 2 * rows.length ? last : undefined;
+  const names = reused?.names ?? new NameIndex();
+  const listings: Build['listings'] = new Map();
+  for (const chunk of inChunks(rows, ROWS_AT_ONCE)) {
+    for (const { id, name, altNames, genres: genresText = '[]' } of chunk) {
+      const digest = hash('sha1', genresText + altNames + name, 'base64');
+      let listing = reused?.listings.get(id);
+      if (listing?.digest !== digest) {
+        const genres: string[] = JSON.parse(genresText);
+        listing = { id, digest, genres, slot: names.add({ name, altNames: JSON.parse(altNames), genres }) };
+      }
+      listings.set(listing.id, listing);
+    }
+    await yieldToRequests();
+  }
+  return { names, listings, index: new SearchIndex(names, [...listings.values()]) };
+}
+
+/** An index that each server keeps, and brings up to date once any process has changed the revision. */
 export function keptIndex(
   readRevision: (db: Db) => Promise<string | undefined>,
-  loadRows: (db: Db) => Promise<IndexedRow[]>,
+  loadRows: (db: Db, lastOrder: readonly string[]) => Promise<IndexedRow[]>,
 ): (context: ServerContext) => Promise<SearchIndex> {
-  const latest = perContext((): { revision?: string; index?: Promise<SearchIndex> } => ({}));
+  const latest = perContext((): { revision?: string; build?: Promise<Build> } => ({}));
+  async function buildAfter(db: Db, previous: Promise<Build> | undefined): Promise<Build> {
+    const last = await previous?.catch(() => undefined);
+    return build(await loadRows(db, last?.index.allIds() ?? []), last);
+  }
   return async (context) => {
     const revision = await readRevision(context.db);
     const cached = latest(context);
-    if (!cached.index || cached.revision !== revision) {
+    if (!cached.build || cached.revision !== revision) {
       cached.revision = revision;
-      cached.index = loadRows(context.db)
-        .then(buildIndex)
-        .catch((error) => {
-          cached.index = undefined;
-          throw error;
-        });
+      cached.build = buildAfter(context.db, cached.build).catch((error) => {
+        cached.build = undefined;
+        throw error;
+      });
     }
-    return cached.index;
+    return (await cached.build).index;
   };
 }

@@ -4,10 +4,12 @@ import { isAnilistMedia } from '@/server/imports/anilist';
 import { readRecords } from '@/server/imports/read-records';
 import { characterEndpoints } from '@/types/characters';
 import { RefusalError } from '@/types/refusal';
+import { characterIndex } from './character-index';
 import { importCastOfMedia, importCharacters, importPortraitsOfMedia } from './import-characters';
 import { listCast, loadCharacter, searchCharacters } from './read-characters';
 
 export const charactersFeature: Feature = {
+  warmUp: characterIndex,
   routes(router, context) {
     router.handle(characterEndpoints.list, ({ query }) => searchCharacters(context, query));
     router.handle(characterEndpoints.detail, ({ params }) => loadCharacter(context, params.id));

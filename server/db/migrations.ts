@@ -20,6 +20,7 @@ import * as schedule from '@/server/schedule/tables';
 import * as statuses from '@/server/statuses/tables';
 import * as trailers from '@/server/trailers/tables';
 import * as serverFacts from './server-facts';
+import * as speedIndexes from './speed-indexes';
 
 /** Applied in the order of their names. A released migration never changes: add another. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -44,4 +45,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '060-news': news,
   '061-characters': characters,
   '062-trailers': trailers,
+  '120-speed-indexes': speedIndexes,
 };

@@ -1,4 +1,5 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteShorthandOptions } from 'fastify';
+import { z } from 'zod';
 import { authenticate, type Caller } from '@/server/accounts/authenticate';
 import type { ServerContext } from '@/server/context';
 import { API_PREFIX, type Endpoint, type EndpointResult, type ParsedInput } from '@/types/endpoint';
@@ -47,6 +48,7 @@ export function createRouter(app: FastifyInstance, context: ServerContext): Rout
     endpoints,
     handle(endpoint, handler, options) {
       endpoints.push(endpoint);
+      let responseSchema: z.ZodType | undefined;
       app.route({
         ...options,
         method: endpoint.method,
@@ -65,7 +67,7 @@ export function createRouter(app: FastifyInstance, context: ServerContext): Rout
           if (reply.sent || result === reply) return reply;
           if (!endpoint.response) return reply.code(204).send();
           // Parsing drops any field that the contract does not name, so none can leak.
-          const answer = endpoint.response.safeParse(result);
+          const answer = (responseSchema ??= z.compile(endpoint.response)).safeParse(result);
           if (!answer.success)
             throw new Error(`${endpoint.path} broke its contract: ${answer.error.message}`);
           return answer.data;

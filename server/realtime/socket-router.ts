@@ -25,6 +25,12 @@ export interface SocketRouter {
   onDisconnect(listener: ConnectionListener): void;
 }
 
+/** Socket.IO keeps the opening request for a socket's whole life, though nothing reads it again. */
+function forgetHandshake({ handshake, request, conn }: Socket): void {
+  Object.assign(handshake, { headers: {}, auth: {} });
+  if (conn.transport.name === 'websocket') Object.assign(request, { headers: {}, rawHeaders: [], res: null });
+}
+
 /** Returns the events that it handles. */
 export function attachSockets(httpServer: HttpServer, context: ServerContext): ClientEvent[] {
   const handlers = new Map<string, { event: ClientEvent; handler: (call: never) => Promise<unknown> }>();
@@ -80,6 +86,7 @@ export function attachSockets(httpServer: HttpServer, context: ServerContext): C
     );
   });
   io.on('connection', (socket) => {
+    forgetHandshake(socket);
     const connection: Connection = { caller: socket.data.caller, socket };
     void socket.join([userRoom(connection.caller.id), sessionRoom(connection.caller.sessionId)]);
     // A sign-in that ended during the handshake found no socket in its room to close.

@@ -19,6 +19,7 @@ async function recommendedIds(context: ServerContext, userId: string, limit: num
 }
 
 export const recommendationsFeature: Feature = {
+  warmUp: async (context) => genreGroupsOf(await currentIndex(context)),
   routes(router, context) {
     router.handle(recommendationsEndpoint, async ({ caller, query: { cursor } }) => {
       // Nearly every request is for the first page, which need not list the whole catalogue.

@@ -4,14 +4,24 @@ import { MINUTE_MS } from '@/rules/time';
 import { readCatalogueRevision } from '@/server/catalogue/revision';
 import { perContext } from '@/server/context';
 import type { Cursor } from '@/server/db/paging';
+import { inChunks } from '@/server/db/portable';
 import type { Db } from '@/server/db/schema';
 
 const READ_SIZE = 2000;
 /** Other servers' clocks and commits may lag, so each look goes back this far before the last one. */
 const OVERLAP_MS = MINUTE_MS;
 
+interface PooledTitle {
+  /** JSON text, as stored. */
+  genres: string;
+}
+
+interface PooledReel extends Candidate {
+  title: PooledTitle;
+}
+
 interface Group extends CandidateGroup {
-  reels: Candidate[];
+  reels: PooledReel[];
 }
 
 /**
@@ -20,7 +30,8 @@ interface Group extends CandidateGroup {
  */
 class CandidatePool {
   private readonly groupsByGenres = new Map<string, Group>();
-  private readonly groupsByReel = new Map<string, Group>();
+  private readonly titles = new Map<string, PooledTitle>();
+  private readonly reels = new Map<string, PooledReel>();
   private lookedAt?: number;
   private revision?: string;
   private lastLook: Promise<unknown> = Promise.resolve();
@@ -47,21 +58,44 @@ class CandidatePool {
       .execute();
     const gone = new Set(ids);
     for (const { id } of live) gone.delete(id);
-    for (const group of new Set([...gone].map((id) => this.groupsByReel.get(id))))
-      if (group) group.reels = group.reels.filter(({ id }) => !gone.has(id));
-    for (const id of gone) this.groupsByReel.delete(id);
+    const genresOfGone = [...gone].flatMap((id) => this.reels.get(id)?.title.genres ?? []);
+    for (const group of new Set(genresOfGone.map((genres) => this.groupOf(genres))))
+      group.reels = group.reels.filter(({ id }) => !gone.has(id));
+    for (const id of gone) this.reels.delete(id);
+  }
+
+  private groupOf(genres: string): Group {
+    if (!this.groupsByGenres.has(genres))
+      this.groupsByGenres.set(genres, { genres: JSON.parse(genres), reels: [] });
+    return this.groupsByGenres.get(genres)!;
+  }
+
+  /** Moves reels whose title's genres have changed, without reading any reel again. */
+  private async followGenreChanges(): Promise<void> {
+    const changes = new Map<PooledTitle, string>();
+    for (const ids of inChunks([...this.titles.keys()])) {
+      const rows = await this.db
+        .selectFrom('titles')
+        .select(['id', 'genres'])
+        .where('id', 'in', ids)
+        .execute();
+      for (const { id, genres } of rows) {
+        const title = this.titles.get(id)!;
+        if (title.genres !== genres) changes.set(title, genres);
+      }
+      await yieldToRequests();
+    }
+    if (changes.size === 0) return;
+    for (const [title, genres] of changes) title.genres = genres;
+    this.groupsByGenres.clear();
+    for (const reel of this.reels.values()) this.groupOf(reel.title.genres).reels.push(reel);
   }
 
   private async catchUp(): Promise<CandidateGroup[]> {
     const startedAt = this.now();
     const revision = await readCatalogueRevision(this.db);
-    if (revision !== this.revision) {
-      // A title's genres may have changed.
-      this.groupsByGenres.clear();
-      this.groupsByReel.clear();
-      this.lookedAt = undefined;
-      this.revision = revision;
-    }
+    if (revision !== this.revision) await this.followGenreChanges();
+    this.revision = revision;
     const since = this.lookedAt === undefined ? 0 : Math.min(this.lookedAt, startedAt) - OVERLAP_MS;
     for (let next = await this.readAfter([since, '']); next; next = await this.readAfter(next))
       await yieldToRequests();
@@ -74,7 +108,7 @@ class CandidatePool {
     const rows = await this.db
       .selectFrom('reels')
       .innerJoin('titles', 'titles.id', 'reels.titleId')
-      .select(['reels.id', 'reels.authorId', 'reels.liveAt', 'titles.genres'])
+      .select(['reels.id', 'reels.authorId', 'reels.liveAt', 'reels.titleId', 'titles.genres'])
       .where((eb) => eb(eb.refTuple('reels.liveAt', 'reels.id'), '>', eb.tuple(liveAt, id)))
       .where('reels.state', '=', 'live')
       .orderBy('reels.liveAt')
@@ -83,14 +117,12 @@ class CandidatePool {
       .$narrowType<{ liveAt: number }>()
       .execute();
     for (const row of rows) {
-      if (this.groupsByReel.has(row.id)) continue;
-      const group: Group = this.groupsByGenres.get(row.genres) ?? {
-        genres: JSON.parse(row.genres),
-        reels: [],
-      };
-      group.reels.push({ id: row.id, authorId: row.authorId, liveAt: row.liveAt });
-      this.groupsByGenres.set(row.genres, group);
-      this.groupsByReel.set(row.id, group);
+      if (this.reels.has(row.id)) continue;
+      const title = this.titles.get(row.titleId) ?? { genres: row.genres };
+      const reel = { id: row.id, authorId: row.authorId, liveAt: row.liveAt, title };
+      this.titles.set(row.titleId, title);
+      this.reels.set(row.id, reel);
+      this.groupOf(title.genres).reels.push(reel);
     }
     const last = rows[READ_SIZE - 1];
     return last && [last.liveAt, last.id];

@@ -1,4 +1,5 @@
 import type { Feature } from '@/server/feature';
+import { candidatePool } from './candidates';
 import { eraseReelsOf, removeReelFiles, sweepReelFiles } from './clean-up';
 import { cutReelJob } from './cutting';
 import { addDemoReels } from './demo-reels';
@@ -9,6 +10,7 @@ export const reelsFeature: Feature = {
   routes: reelRoutes,
   jobs: [cutReelJob, sweepReelFiles],
   reportable: { reel: reportableReel, comment: reportableComment },
+  warmUp: (context) => candidatePool(context).current(),
   addDemo: addDemoReels,
   onEpisodesRemoved: removeReelFiles,
   eraseUser: eraseReelsOf,

@@ -26,13 +26,15 @@ async function readFollowing(db: Db, userId: string): Promise<Map<string, Follow
         .select((episodes) => episodes.fn.countAll().as('count'))
         .whereRef('episodes.titleId', '=', 'libraryEntries.titleId')
         .where('libraryEntries.status', '=', 'watching')
-        .where(
-          'episodes.id',
-          'not in',
-          db
-            .selectFrom('progress')
-            .select('episodeId')
-            .where((row) => row.and({ userId, completed: 1 })),
+        .where(({ not, exists, selectFrom }) =>
+          not(
+            exists(
+              selectFrom('progress')
+                .select('episodeId')
+                .whereRef('episodeId', '=', 'episodes.id')
+                .where((row) => row.and({ 'progress.userId': userId, completed: 1 })),
+            ),
+          ),
         )
         .as('behind'),
     ])
@@ -82,7 +84,7 @@ export async function toScheduleItems(
   return [...groups.values()].map((group) => {
     const [{ titleId, titleName, coverKey, episodeCount, audio, airsAt, state, movedTo }] = group;
     const { episodeId } = group.find((one) => !completed.has(one.episodeId ?? '')) ?? group[0];
-    const episodes = group.flatMap((one) => one.episode ?? []);
+    const episodes = group.map((one) => one.episode).filter((episode) => episode !== null);
     const { libraryStatus, notify, behind } = following.get(titleId) ?? NOT_FOLLOWED;
     return {
       titleId,

@@ -38,27 +38,37 @@ export function createMediaStore(folder: string, secret: string, now: () => numb
   const signedText = (expiresAt: string, scope: string, key: string): string =>
     `${expiresAt}.${scope}.${scope === 'd' ? dirname(key) : key}`;
 
-  // A page of covers would otherwise spend most of its time signing the same URLs again.
-  const signatures = new LRUCache<string, string>({
-    max: 10_000,
-    memoMethod: (text) => sign(secret, 'media', text),
-  });
-
   const pathOf = (key: string): string => (isMediaKey(key) ? join(folder, key) : notFound('file'));
 
-  const urlOf: MediaStore['urlOf'] = (key, { lifetimeMs = DEFAULT_URL_LIFETIME_MS, wholeFolder } = {}) => {
-    // Rounded, so that everyone gets the same URL for a while and a proxy can cache it.
+  /** Rounded, so that everyone gets the same URL for a while and a proxy can cache it. */
+  function expiryOf(lifetimeMs: number): number {
     const step = lifetimeMs / 2;
-    const expiresAt = Math.round((Math.floor(now() / step) + 2) * step).toString(36);
+    return Math.round((Math.floor(now() / step) + 2) * step);
+  }
+
+  const urlOf: MediaStore['urlOf'] = (key, { lifetimeMs = DEFAULT_URL_LIFETIME_MS, wholeFolder } = {}) => {
+    const expiresAt = expiryOf(lifetimeMs).toString(36);
     const scope = wholeFolder ? 'd' : 'f';
-    const signature = signatures.memo(signedText(expiresAt, scope, key));
+    const signature = sign(secret, 'media', signedText(expiresAt, scope, key));
     return `${API_PREFIX}/media/${expiresAt}.${scope}.${signature}/${key}`;
   };
+
+  // A page of covers would otherwise spend most of its time signing the same URLs again.
+  const pictureUrls = new LRUCache<string, { url: string; expiresAt: number }>({ max: 10_000 });
+
+  function pictureUrlOf(key: string): string {
+    const expiresAt = expiryOf(PICTURE_URL_LIFETIME_MS);
+    const known = pictureUrls.get(key);
+    if (known?.expiresAt === expiresAt) return known.url;
+    const url = urlOf(key, { lifetimeMs: PICTURE_URL_LIFETIME_MS });
+    pictureUrls.set(key, { url, expiresAt });
+    return url;
+  }
 
   return {
     pathOf,
     urlOf,
-    pictureUrlOf: (key) => key && urlOf(key, { lifetimeMs: PICTURE_URL_LIFETIME_MS }),
+    pictureUrlOf: (key) => key && pictureUrlOf(key),
     remove: (key) => rm(pathOf(key), { recursive: true, force: true }),
     async write(key, content) {
       const path = pathOf(key);

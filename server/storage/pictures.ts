@@ -19,7 +19,10 @@ export interface PictureShape {
 export async function readUpload(request: FastifyRequest, maxBytes: number): Promise<Buffer> {
   const part = await request.file({ limits: { fileSize: maxBytes, files: 1 } });
   if (!part) throw new RefusalError('invalid', 'Attach a file.', 'file');
-  return part.toBuffer();
+  const content = await part.toBuffer();
+  // The library misses a file whose limit falls exactly between two chunks, and hands over its first part.
+  if (part.file.truncated) throw new request.server.multipartErrors.RequestFileTooLargeError();
+  return content;
 }
 
 /** Judges a picture by its content, redraws it without metadata, and returns its new key in `folder`. */
@@ -31,6 +34,8 @@ export async function savePicture(
 ): Promise<string> {
   // Loaded on first use, which keeps an idle server small.
   const { default: sharp } = await import('sharp');
+  // No picture is read twice, so the library's cache would only hold memory.
+  sharp.cache(false);
   let redrawn: Buffer;
   try {
     const picture = sharp(content, { limitInputPixels: MAX_PICTURE_PIXELS });

@@ -2,10 +2,11 @@ import { distance } from 'fastest-levenshtein';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { isOneTypoApart } from '@/rules/search-text';
+import { NameIndex } from '@/server/catalogue/name-index';
 import { SearchIndex } from '@/server/catalogue/search-index';
 
-const index = new SearchIndex();
-for (const [name, genre, ...altNames] of [
+const names = new NameIndex();
+const listings = [
   ['Harbour Lights: The Long Winter', 'Drama'],
   ['Harbour Lights', 'Drama', 'ハーバーライツ', 'Огни гавани', '항구의 불빛'],
   ['Café Étoile', 'Slice of Life', '星の喫茶店'],
@@ -14,9 +15,12 @@ for (const [name, genre, ...altNames] of [
   ['The Witch’s Straße', 'Fantasy'],
   ['Q', 'Mystery'],
   ['◯', 'Mystery'],
-]) {
-  index.add({ id: name, name, altNames, genres: [genre] });
-}
+].map(([name, genre, ...altNames]) => ({
+  id: name,
+  genres: [genre],
+  slot: names.add({ name, altNames, genres: [genre] }),
+}));
+const index = new SearchIndex(names, listings);
 
 test.each([
   ['harbour lights', 'Harbour Lights'],
