@@ -30,7 +30,8 @@ function notDrawnBy(page: Page, family: string, texts: string[]): Promise<string
       return texts.filter((text) => {
         const [own, ...missing] = [
           [family, text],
-          [family, '\u{10fffd}'],
+          // A private-use character, so that it draws the family's own box whatever fonts the system has.
+          [family, '\uf8fe'],
           ['no such font', text],
         ].map(([name, drawn]) => {
           const canvas = document.createElement('canvas');
