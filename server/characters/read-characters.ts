@@ -1,7 +1,7 @@
 import type { SelectQueryBuilder } from 'kysely';
 import { TITLE_SUMMARY_COLUMNS, toTitleSummary } from '@/server/catalogue/title-summaries';
 import type { ServerContext } from '@/server/context';
-import { pageOfIds, readCursor, toPage } from '@/server/db/paging';
+import { pageOfIds, pastCursor, toPage } from '@/server/db/paging';
 import type { Db, Tables } from '@/server/db/schema';
 import type { Character, CharacterSummary } from '@/types/characters';
 import type { Paged } from '@/types/common';
@@ -55,21 +55,20 @@ export async function listCast(
   cursor: string | undefined,
 ): Promise<Paged<CharacterSummary>> {
   const { db } = context;
-  const after = readCursor(cursor);
   const title = await db
     .selectFrom('titles')
     .select('externalId')
     .where('id', '=', titleId)
     .executeTakeFirst();
   if (!title) notFound('title');
-  let query = selectSummaries(db)
+  const query = selectSummaries(db)
     .innerJoin('appearances', 'appearances.characterId', 'characters.id')
     .select('position')
     .where('titleExternalId', '=', title.externalId)
+    .where(pastCursor(cursor, ['position', 'characterId'], 'asc'))
     .orderBy('position')
     .orderBy('characterId')
     .limit(PAGE_SIZE + 1);
-  if (after) query = query.where((eb) => eb(eb.refTuple('position', 'characterId'), '>', eb.tuple(...after)));
   return toPage(
     await query.execute(),
     PAGE_SIZE,

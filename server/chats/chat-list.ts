@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { toInstant } from '@/rules/time';
 import { toMember } from '@/server/accounts/users';
 import type { ServerContext } from '@/server/context';
-import { readCursor, toPage } from '@/server/db/paging';
+import { pastCursor, toPage } from '@/server/db/paging';
 import type { Db } from '@/server/db/schema';
 import { friendOf, visibleTo } from '@/server/relations/reach';
 import type { Chat } from '@/types/chats';
@@ -60,12 +60,8 @@ export async function listChats(
   userId: string,
   cursor: string | undefined,
 ): Promise<Paged<Chat>> {
-  const after = readCursor(cursor);
-  let query = chatsOf(context.db, userId);
-  if (after) {
-    query = query.where((eb) => eb(eb.refTuple('side.activeAt', 'side.chatId'), '<', eb.tuple(...after)));
-  }
-  const rows = await query
+  const rows = await chatsOf(context.db, userId)
+    .where(pastCursor(cursor, ['side.activeAt', 'side.chatId']))
     .orderBy('side.activeAt', 'desc')
     .orderBy('side.chatId', 'desc')
     .limit(PAGE_SIZE + 1)

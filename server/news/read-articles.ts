@@ -1,7 +1,7 @@
 import { toInstant } from '@/rules/time';
 import { TITLE_SUMMARY_COLUMNS, toTitleSummary } from '@/server/catalogue/title-summaries';
 import type { ServerContext } from '@/server/context';
-import { readCursor, toPage } from '@/server/db/paging';
+import { pastCursor, toPage } from '@/server/db/paging';
 import type { Paged } from '@/types/common';
 import type { Article, ArticleSummary } from '@/types/news';
 import { notFound } from '@/types/refusal';
@@ -19,14 +19,13 @@ function toSummary(context: ServerContext, row: Omit<ArticleRow, 'body' | 'autho
 }
 
 export async function listArticles(context: ServerContext, cursor?: string): Promise<Paged<ArticleSummary>> {
-  const after = readCursor(cursor);
-  let query = context.db
+  const query = context.db
     .selectFrom('newsArticles')
     .select(['id', 'headline', 'imageKey', 'publishedAt'])
+    .where(pastCursor(cursor, ['publishedAt', 'id']))
     .orderBy('publishedAt', 'desc')
     .orderBy('id', 'desc')
     .limit(PAGE_SIZE + 1);
-  if (after) query = query.where((eb) => eb(eb.refTuple('publishedAt', 'id'), '<', eb.tuple(...after)));
   return toPage(
     await query.execute(),
     PAGE_SIZE,

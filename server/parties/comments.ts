@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { toInstant } from '@/rules/time';
 import type { ServerContext } from '@/server/context';
-import { readCursor, toPage } from '@/server/db/paging';
+import { byTime, pastCursor, toPage } from '@/server/db/paging';
 import { visibleTo } from '@/server/relations/reach';
 import type { Paged } from '@/types/common';
 import { partyCommented, type PartyComment } from '@/types/parties';
@@ -49,16 +49,15 @@ export async function listComments(
   cursor: string | undefined,
 ): Promise<Paged<PartyComment>> {
   await loadOwnParty(db, userId, partyId);
-  const after = readCursor(cursor);
-  let query = db
+  const query = db
     .selectFrom('partyComments')
     .selectAll()
     .where('partyId', '=', partyId)
     .where('state', '=', 'live')
     .where(visibleTo(userId, 'partyComments.userId'))
+    .where(pastCursor(cursor, ['createdAt', 'id']))
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
     .limit(PAGE_SIZE + 1);
-  if (after) query = query.where((eb) => eb(eb.refTuple('createdAt', 'id'), '<', eb.tuple(...after)));
-  return toPage(await query.execute(), PAGE_SIZE, (row) => [row.createdAt, row.id], toComment);
+  return toPage(await query.execute(), PAGE_SIZE, byTime, toComment);
 }

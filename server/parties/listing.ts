@@ -3,7 +3,7 @@ import type { Caller } from '@/server/accounts/authenticate';
 import { toMember } from '@/server/accounts/users';
 import { episodeCardsOf } from '@/server/catalogue/episode-cards';
 import type { ServerContext } from '@/server/context';
-import { readCursor, toPage } from '@/server/db/paging';
+import { pastCursor, toPage } from '@/server/db/paging';
 import { toFlag } from '@/server/db/schema';
 import { visibleTo } from '@/server/relations/reach';
 import type { Paged } from '@/types/common';
@@ -57,18 +57,15 @@ export async function listParties(
   userId: string,
   { shelf, cursor }: { shelf: PartyShelf; cursor?: string },
 ): Promise<Paged<Party>> {
-  const after = readCursor(cursor);
   const isOpen = shelf === 'open';
   const order = isOpen ? 'asc' : 'desc';
   // One read for each role, so that each walks its own index.
   function inRole(own: 'hostId' | 'guestId', other: 'hostId' | 'guestId'): Promise<TimedParty[]> {
-    let query = selectParties(context.db)
+    return selectParties(context.db)
       .where(own, '=', userId)
       .where('isOpen', '=', toFlag(isOpen))
-      .where(visibleTo(userId, `parties.${other}`));
-    if (after)
-      query = query.where((eb) => eb(eb.refTuple('startsAt', 'id'), isOpen ? '>' : '<', eb.tuple(...after)));
-    return query
+      .where(visibleTo(userId, `parties.${other}`))
+      .where(pastCursor(cursor, ['startsAt', 'id'], order))
       .orderBy('startsAt', order)
       .orderBy('id', order)
       .limit(PAGE_SIZE + 1)

@@ -1,7 +1,7 @@
 import { toInstant } from '@/rules/time';
 import { loadTitleSummaries } from '@/server/catalogue/title-summaries';
 import type { ServerContext } from '@/server/context';
-import { toPage, type Cursor } from '@/server/db/paging';
+import { pastCursor, toPage } from '@/server/db/paging';
 import { toEpisodeSummary } from '@/server/media/episode-summaries';
 import type { Paged } from '@/types/common';
 import type { Viewing } from '@/types/progress';
@@ -12,18 +12,18 @@ const PAGE_SIZE = 50;
 export async function listHistory(
   context: ServerContext,
   userId: string,
-  after?: Cursor,
+  cursor?: string,
 ): Promise<Paged<Viewing>> {
-  let played = context.db
+  const played = context.db
     .selectFrom('progress')
     .select(['episodeId', 'positionSec', 'completed', 'playedAt'])
     .where('userId', '=', userId)
     .where('playedAt', 'is not', null)
     .$narrowType<{ playedAt: number }>()
+    .where(pastCursor(cursor, ['playedAt', 'episodeId']))
     .orderBy('playedAt', 'desc')
     .orderBy('episodeId', 'desc')
     .limit(PAGE_SIZE + 1);
-  if (after) played = played.where((eb) => eb(eb.refTuple('playedAt', 'episodeId'), '<', eb.tuple(...after)));
   const rows = await context.db
     .selectFrom(played.as('played'))
     .innerJoin('episodes', 'episodes.id', 'played.episodeId')

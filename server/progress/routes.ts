@@ -1,6 +1,5 @@
 import { NEVER } from '@/rules/progress';
 import type { ServerContext } from '@/server/context';
-import { readCursor } from '@/server/db/paging';
 import type { Router } from '@/server/http/router';
 import { progressEndpoints } from '@/types/progress';
 import { notFound } from '@/types/refusal';
@@ -38,6 +37,6 @@ export function progressRoutes(router: Router, context: ServerContext): void {
   });
 
   router.handle(progressEndpoints.history, ({ caller, query }) =>
-    listHistory(context, caller.id, readCursor(query.cursor)),
+    listHistory(context, caller.id, query.cursor),
   );
 }

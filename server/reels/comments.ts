@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { toInstant } from '@/rules/time';
 import { loadUser, toMember } from '@/server/accounts/users';
 import type { ServerContext } from '@/server/context';
-import { readCursor, toPage } from '@/server/db/paging';
+import { byTime, pastCursor, toPage } from '@/server/db/paging';
 import type { Trx } from '@/server/db/schema';
 import { visibleTo } from '@/server/relations/reach';
 import type { Paged } from '@/types/common';
@@ -18,31 +18,24 @@ export async function listComments(
   reelId: string,
   cursor: string | undefined,
 ): Promise<Paged<ReelComment>> {
-  const before = readCursor(cursor);
   if (!(await selectLiveReel(context.db, viewerId, reelId).executeTakeFirst())) notFound('reel');
-  let query = context.db
+  const query = context.db
     .selectFrom('reelComments as note')
     .innerJoin('users', 'users.id', 'note.authorId')
     .select(['note.id', 'note.authorId', 'note.text', 'note.createdAt', 'users.username', 'users.avatarKey'])
     .where('note.reelId', '=', reelId)
     .where('note.state', '=', 'live')
     .where(visibleTo(viewerId, 'note.authorId'))
+    .where(pastCursor(cursor, ['note.createdAt', 'note.id']))
     .orderBy('note.createdAt', 'desc')
     .orderBy('note.id', 'desc')
     .limit(PAGE_SIZE + 1);
-  if (before)
-    query = query.where((eb) => eb(eb.refTuple('note.createdAt', 'note.id'), '<', eb.tuple(...before)));
-  return toPage(
-    await query.execute(),
-    PAGE_SIZE,
-    (row) => [row.createdAt, row.id],
-    (row) => ({
-      id: row.id,
-      author: toMember(context, { ...row, id: row.authorId }),
-      text: row.text,
-      createdAt: toInstant(row.createdAt),
-    }),
-  );
+  return toPage(await query.execute(), PAGE_SIZE, byTime, (row) => ({
+    id: row.id,
+    author: toMember(context, { ...row, id: row.authorId }),
+    text: row.text,
+    createdAt: toInstant(row.createdAt),
+  }));
 }
 
 export function addComment(

@@ -1,5 +1,5 @@
 import type { ServerContext } from '@/server/context';
-import { readCursor, toPage } from '@/server/db/paging';
+import { byTime, pastCursor, toPage } from '@/server/db/paging';
 import { removeFilesAfterCommit } from '@/server/storage/remove-files';
 import type { Paged } from '@/types/common';
 import type { OwnReel, ReelState } from '@/types/reels';
@@ -13,21 +13,17 @@ export async function listOwnReels(
   authorId: string,
   cursor: string | undefined,
 ): Promise<Paged<OwnReel>> {
-  const before = readCursor(cursor);
-  let query = selectReelSources(context.db)
+  const query = selectReelSources(context.db)
     .select(['reels.state', 'reels.createdAt'])
     .where('reels.authorId', '=', authorId)
+    .where(pastCursor(cursor, ['reels.createdAt', 'reels.id']))
     .orderBy('reels.createdAt', 'desc')
     .orderBy('reels.id', 'desc')
     .limit(PAGE_SIZE + 1);
-  if (before)
-    query = query.where((eb) => eb(eb.refTuple('reels.createdAt', 'reels.id'), '<', eb.tuple(...before)));
-  return toPage(
-    await query.execute(),
-    PAGE_SIZE,
-    (row) => [row.createdAt, row.id],
-    (row) => ({ ...row, posterUrl: row.state === 'live' ? toClipCard(context, row).posterUrl : null }),
-  );
+  return toPage(await query.execute(), PAGE_SIZE, byTime, (row) => ({
+    ...row,
+    posterUrl: row.state === 'live' ? toClipCard(context, row).posterUrl : null,
+  }));
 }
 
 /** Deletes one of a member's reels, or all of them, with their files. Returns the states that they were in. */

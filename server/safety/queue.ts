@@ -1,7 +1,7 @@
 import { toInstant } from '@/rules/time';
 import { toMember } from '@/server/accounts/users';
 import type { ServerContext } from '@/server/context';
-import { readCursor, toPage } from '@/server/db/paging';
+import { byTime, pastCursor, toPage } from '@/server/db/paging';
 import type { Paged } from '@/types/common';
 import { reportsChanged, type Report } from '@/types/reports';
 import { previewOfSnapshot } from './snapshots';
@@ -17,8 +17,7 @@ export async function listReports(
   context: ServerContext,
   { state, cursor }: { state: Report['state']; cursor?: string },
 ): Promise<Paged<Report>> {
-  const before = readCursor(cursor);
-  let query = context.db
+  const query = context.db
     .selectFrom('reports')
     .innerJoin('users as author', 'author.id', 'reports.authorId')
     .leftJoin('users as reporter', (join) =>
@@ -29,15 +28,14 @@ export async function listReports(
     .select(['reporter.username as reporterName', 'reporter.avatarKey as reporterAvatarKey'])
     .where('reports.state', '=', state)
     .where('author.state', '!=', 'deleted')
+    .where(pastCursor(cursor, ['reports.createdAt', 'reports.id']))
     .orderBy('reports.createdAt', 'desc')
     .orderBy('reports.id', 'desc')
     .limit(STAFF_PAGE_SIZE + 1);
-  if (before)
-    query = query.where((eb) => eb(eb.refTuple('reports.createdAt', 'reports.id'), '<', eb.tuple(...before)));
   return toPage(
     await query.execute(),
     STAFF_PAGE_SIZE,
-    (row) => [row.createdAt, row.id],
+    byTime,
     ({ reporterId, reporterName, reporterAvatarKey, ...row }) => ({
       ...row,
       author: toMember(context, { ...row, id: row.authorId }),

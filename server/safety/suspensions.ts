@@ -1,7 +1,7 @@
 import { toInstant } from '@/rules/time';
 import { toMember } from '@/server/accounts/users';
 import type { ServerContext } from '@/server/context';
-import { readCursor, toPage } from '@/server/db/paging';
+import { pastCursor, toPage } from '@/server/db/paging';
 import type { Trx } from '@/server/db/schema';
 import type { Paged } from '@/types/common';
 import type { ReportReason, Suspension } from '@/types/reports';
@@ -34,16 +34,15 @@ export async function liftSuspension(context: ServerContext, userId: string): Pr
 }
 
 export async function listSuspensions(context: ServerContext, cursor?: string): Promise<Paged<Suspension>> {
-  const before = readCursor(cursor);
-  let query = context.db
+  const query = context.db
     .selectFrom('users')
     .select(['id', 'username', 'avatarKey', 'suspendedAt', 'suspendedFor'])
     .where('suspendedAt', 'is not', null)
     .$narrowType<{ suspendedAt: number; suspendedFor: ReportReason }>()
+    .where(pastCursor(cursor, ['suspendedAt', 'id']))
     .orderBy('suspendedAt', 'desc')
     .orderBy('id', 'desc')
     .limit(STAFF_PAGE_SIZE + 1);
-  if (before) query = query.where((eb) => eb(eb.refTuple('suspendedAt', 'id'), '<', eb.tuple(...before)));
   return toPage(
     await query.execute(),
     STAFF_PAGE_SIZE,

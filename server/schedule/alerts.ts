@@ -1,7 +1,7 @@
 import { toInstant } from '@/rules/time';
 import type { Caller } from '@/server/accounts/authenticate';
 import type { ServerContext } from '@/server/context';
-import { readCursor, toPage } from '@/server/db/paging';
+import { byTime, pastCursor, toPage } from '@/server/db/paging';
 import type { Db } from '@/server/db/schema';
 import type { EpisodeAlert } from '@/types/alerts';
 import type { Paged } from '@/types/common';
@@ -51,19 +51,11 @@ export async function listAlerts(
   userId: string,
   cursor: string | undefined,
 ): Promise<Paged<EpisodeAlert>> {
-  const after = readCursor(cursor);
-  let query = selectAlerts(context.db, userId).limit(PAGE_SIZE + 1);
-  if (after) {
-    query = query.where((eb) =>
-      eb(eb.refTuple('announcements.createdAt', 'announcements.id'), '<', eb.tuple(after[0], after[1])),
-    );
-  }
-  return toPage(
-    await query.execute(),
-    PAGE_SIZE,
-    (row) => [row.createdAt, row.id],
-    (row) => toAlert(context, row),
-  );
+  const rows = await selectAlerts(context.db, userId)
+    .where(pastCursor(cursor, ['announcements.createdAt', 'announcements.id']))
+    .limit(PAGE_SIZE + 1)
+    .execute();
+  return toPage(rows, PAGE_SIZE, byTime, (row) => toAlert(context, row));
 }
 
 export async function registerDevice(
