@@ -2,7 +2,7 @@ import { useQuery, useQueryClient, type QueryKey, type UseQueryResult } from '@t
 import { fetchRecommendations } from '@/services/recommendations-api';
 import { libraryChanged } from '@/types/library';
 import type { TitleSummary } from '@/types/titles';
-import { KEPT_ON_DEVICE } from './query-cache';
+import { KEPT_ON_DEVICE, refreshQueries } from './query-cache';
 import { usePagedQuery, type PagedQuery } from './use-paged-query';
 import { useRefreshOnReturn } from './use-refresh-on-return';
 import { useServerEvent } from './use-server-event';
@@ -13,9 +13,7 @@ const ALL_KEY = ['recommendations', 'all'];
 
 function useFollowLibrary(queryKey: QueryKey): void {
   const queryClient = useQueryClient();
-  useServerEvent(libraryChanged, () => {
-    void queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }));
-  });
+  useServerEvent(libraryChanged, () => refreshQueries(queryClient, queryKey));
 }
 
 export function useRecommendedShelf(): UseQueryResult<TitleSummary[]> {

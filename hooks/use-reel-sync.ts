@@ -5,15 +5,14 @@ import { reelChanged, type Reel } from '@/types/reels';
 import { relationChanged } from '@/types/relations';
 import { contentRemoved } from '@/types/reports';
 import { showNotice } from './notices';
+import { refreshQueries } from './query-cache';
 import { dropFromFeed, findInFeed, outdateFeed, OWN_REELS_KEY, reelKey, REELS_KEY } from './reel-cache';
 import { useServerEvent } from './use-server-event';
 
 /** Keeps reels on screen in step with cuts, removals and blocks. */
 export function useReelSync(): void {
   const queryClient = useQueryClient();
-  // A first fetch that is under way may have read the old state, and invalidating alone would keep it.
-  const refresh = (queryKey: string[]): void =>
-    void queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }));
+  const refresh = (queryKey: string[]): void => refreshQueries(queryClient, queryKey);
   const outdate = (): void => outdateFeed(queryClient);
 
   useServerEvent(reelChanged, ({ id, state }) => {

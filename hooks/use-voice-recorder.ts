@@ -8,6 +8,7 @@ import {
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { SECOND_MS } from '@/rules/time';
+import { takeTurns } from '@/services/turns';
 import { usePlayerState } from '@/store/player-store';
 import { stopVoiceNote, useVoiceState } from '@/store/voice-store';
 import { MAX_VOICE_SEC } from '@/types/chats';
@@ -43,9 +44,8 @@ export function useVoiceRecorder(onRecorded: (recording: Recording) => Promise<v
   const [isDenied, setDenied] = useState(false);
   const startedAt = useRef<number>(undefined);
   // Starting takes a moment, and the finger may lift meanwhile: each step waits for the one before.
-  const lastStep = useRef(Promise.resolve());
-  const inTurn = (step: () => Promise<void>): void =>
-    void (lastStep.current = lastStep.current.then(step).catch(showError));
+  const [enqueue] = useState(takeTurns);
+  const inTurn = (step: () => Promise<void>): void => void enqueue(step).catch(showError);
 
   async function begin(): Promise<void> {
     const { granted } = await requestRecordingPermissionsAsync();

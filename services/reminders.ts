@@ -11,6 +11,7 @@ import { notifier } from './device/notifier';
 import { fetchUpcoming } from './schedule-api';
 import { sessionState } from './session';
 import { readStored } from './stored-json';
+import { takeTurns } from './turns';
 
 const QUIET_AFTER_REMINDER_MS = 10 * MINUTE_MS;
 const STORAGE_NAME = 'reminders';
@@ -68,14 +69,8 @@ async function replan(userId: string): Promise<void> {
   await accountStorage(userId).setItem(UPCOMING_NAME, JSON.stringify(upcoming));
 }
 
-let lastChange: Promise<unknown> = Promise.resolve();
-
 /** One change at a time, so that a slow older plan cannot overwrite a newer one. */
-function inTurn(change: () => Promise<void>): Promise<void> {
-  const done = lastChange.then(change);
-  lastChange = done.catch(() => undefined);
-  return done;
-}
+const inTurn = takeTurns();
 
 export function redoReminders(userId: string): Promise<void> {
   return inTurn(() => replan(userId));

@@ -1,7 +1,7 @@
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { ServerContext } from '@/server/context';
-import { MAX_PICTURE_BYTES, savePicture, type PictureShape } from '@/server/storage/pictures';
+import { MAX_PICTURE_BYTES, readWholeFile, savePicture, type PictureShape } from '@/server/storage/pictures';
 import { postTextSchema, type ClanPost } from '@/types/clans';
 import { RefusalError } from '@/types/refusal';
 import { requireMember, type Seat } from './access';
@@ -19,7 +19,7 @@ async function readForm(request: FastifyRequest): Promise<{ text: string; pictur
   let picture: Buffer | undefined;
   let text = '';
   for await (const part of request.parts({ limits: LIMITS })) {
-    if (part.type === 'file') picture = await part.toBuffer();
+    if (part.type === 'file') picture = await readWholeFile(request, part);
     // A form sends each line break as two characters, which must not count against the limit.
     else if (part.fieldname === 'text') text = String(part.value).replaceAll('\r\n', '\n');
   }

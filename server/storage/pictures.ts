@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { MultipartFile } from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import type { ServerContext } from '@/server/context';
 import { RefusalError } from '@/types/refusal';
@@ -15,14 +16,18 @@ export interface PictureShape {
   fit: 'cover' | 'inside';
 }
 
-/** The one file of a multipart request. */
-export async function readUpload(request: FastifyRequest, maxBytes: number): Promise<Buffer> {
-  const part = await request.file({ limits: { fileSize: maxBytes, files: 1 } });
-  if (!part) throw new RefusalError('invalid', 'Attach a file.', 'file');
+export async function readWholeFile(request: FastifyRequest, part: MultipartFile): Promise<Buffer> {
   const content = await part.toBuffer();
   // The library misses a file whose limit falls exactly between two chunks, and hands over its first part.
   if (part.file.truncated) throw new request.server.multipartErrors.RequestFileTooLargeError();
   return content;
+}
+
+/** The one file of a multipart request. */
+export async function readUpload(request: FastifyRequest, maxBytes: number): Promise<Buffer> {
+  const part = await request.file({ limits: { fileSize: maxBytes, files: 1 } });
+  if (!part) throw new RefusalError('invalid', 'Attach a file.', 'file');
+  return readWholeFile(request, part);
 }
 
 /** Judges a picture by its content, redraws it without metadata, and returns its new key in `folder`. */

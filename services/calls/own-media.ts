@@ -1,4 +1,5 @@
 import type { CallDevices, Capture, Facing } from '@/services/device/call-devices-contract';
+import { takeTurns } from '@/services/turns';
 
 export interface OwnMediaView {
   isMuted: boolean;
@@ -24,11 +25,10 @@ export function createOwnMedia(devices: CallDevices, onChange: (view: OwnMediaVi
   let microphone: Capture | undefined;
   let camera: Capture | undefined;
   let isReleased = false;
-  let lastStep = Promise.resolve();
 
   const show = (changes: Partial<OwnMediaView>): void => onChange((view = { ...view, ...changes }));
   /** Opening a camera takes a moment, in which it may be tapped again. */
-  const inTurn = (step: () => Promise<void>): Promise<void> => (lastStep = lastStep.then(step));
+  const inTurn = takeTurns();
 
   function keepUnlessReleased(capture: Capture | undefined): Capture | undefined {
     if (!isReleased) return capture;

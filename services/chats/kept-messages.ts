@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { KeyValueStorage } from '@/services/account-storage';
 import { readStored } from '@/services/stored-json';
+import { takeTurns } from '@/services/turns';
 import { messageSchema, type Message } from '@/types/chats';
 
 const PREFIX = 'chat-messages:';
@@ -20,9 +21,8 @@ export function createKeptMessages(
   onError: (error: unknown) => void,
 ): KeptMessages {
   // One at a time, so that two changes never start from the same copy.
-  let lastTask: Promise<void> = Promise.resolve();
-  const inTurn = (task: () => Promise<void>): Promise<void> =>
-    (lastTask = lastTask.then(task).catch(onError));
+  const inTurn = takeTurns();
+  const write = (task: () => Promise<void>): Promise<void> => inTurn(task).catch(onError);
 
   const load = async (name: string): Promise<Message[] | undefined> =>
     readStored(await storage.getItem(name), z.array(messageSchema));
@@ -33,12 +33,12 @@ export function createKeptMessages(
   }
 
   return {
-    read: (chatId) => lastTask.then(() => load(PREFIX + chatId)),
-    change: (chatId, change) => inTurn(() => rewrite(PREFIX + chatId, change)),
+    read: (chatId) => inTurn(() => load(PREFIX + chatId)),
+    change: (chatId, change) => write(() => rewrite(PREFIX + chatId, change)),
     changeEvery: (change) =>
-      inTurn(async () => {
+      write(async () => {
         for (const name of await storage.names(PREFIX)) await rewrite(name, change);
       }),
-    forget: (chatId) => inTurn(() => storage.removeItem(PREFIX + chatId)),
+    forget: (chatId) => write(() => storage.removeItem(PREFIX + chatId)),
   };
 }

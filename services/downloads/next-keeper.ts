@@ -4,6 +4,7 @@ import { countsTowardsLimit, roomLeft } from '@/rules/downloads';
 import type { KeyValueStorage } from '@/services/account-storage';
 import { isTemporary } from '@/services/api-client';
 import { readStored } from '@/services/stored-json';
+import { takeTurns } from '@/services/turns';
 import type { TitleDetail } from '@/types/catalogue';
 import type { Download, DownloadRequest } from '@/types/downloads';
 import type { Progress } from '@/types/progress';
@@ -34,14 +35,11 @@ export interface NextKeeper {
 
 export function createNextKeeper(options: NextKeeperOptions): NextKeeper {
   const { engine, storage, progressOf } = options;
-  let lastTurn: Promise<void> = Promise.resolve();
+  const inTurn = takeTurns();
   let isStopped = false;
 
-  function inTurn(work: () => Promise<void>): Promise<void> {
-    const turn = lastTurn.then(() => (isStopped ? undefined : work()));
-    lastTurn = turn.catch(() => undefined);
-    return turn;
-  }
+  const unlessStopped = (work: () => Promise<void>): Promise<void> =>
+    inTurn(async () => (isStopped ? undefined : work()));
 
   const finished = (): Download[] =>
     engine
@@ -103,8 +101,8 @@ export function createNextKeeper(options: NextKeeperOptions): NextKeeper {
   }
 
   return {
-    catchUp: () => inTurn(catchUp),
-    forgetTitles: () => inTurn(() => storage.removeItem(FOLLOWED_NAME)),
+    catchUp: () => unlessStopped(catchUp),
+    forgetTitles: () => unlessStopped(() => storage.removeItem(FOLLOWED_NAME)),
     stop: () => void (isStopped = true),
   };
 }
