@@ -11,6 +11,7 @@ import { openPartyPlayer } from '@/store/player-store';
 import { partyChanged, partyPlanSchema, type Party, type PartyPlan, type PartyShelf } from '@/types/parties';
 import { relationChanged } from '@/types/relations';
 import { showNotice } from './notices';
+import { useUserId } from './use-account';
 import { useCheckedForm, type CheckedForm } from './use-checked-form';
 import { usePagedQuery, type PagedQuery } from './use-paged-query';
 import { useOnConnect, useServerEvent } from './use-server-event';
@@ -50,10 +51,11 @@ export function useJoinParty(): UseMutationResult<Party, Error, string> {
 
 /** Keeps the party lists current and announces invitations while an account is signed in. */
 export function usePartyNews(): void {
+  const userId = useUserId();
   const refresh = useRefreshParties();
   function catchUp(): void {
     void refresh();
-    deliverPartyInvitations().catch((error) => isTemporary(error) || reportError(error));
+    deliverPartyInvitations(userId).catch((error) => isTemporary(error) || reportError(error));
   }
   useOnConnect(catchUp);
   useServerEvent(relationChanged, () => void refresh());

@@ -5,19 +5,21 @@ import { pushGateway } from './push-gateway';
 import { redoReminders, wasJustReminded } from './reminders';
 import { collectAlerts } from './schedule-api';
 import { restoreSession, sessionState } from './session';
+import { showEachOnce } from './show-once';
 
-/** Shows the alerts that the server has not yet given to this device, oldest first. */
-export async function deliverWaitingAlerts(userId: string): Promise<void> {
-  for (const alert of (await collectAlerts()).reverse()) {
-    await pushGateway.deliver({
+/** Shows the alerts that wait for this device, oldest first. */
+export const deliverWaitingAlerts = showEachOnce({
+  storageName: 'shown-alerts',
+  collect: async (shown) => (await collectAlerts(shown)).reverse(),
+  show: async (alert, userId) =>
+    pushGateway.deliver({
       id: alert.id,
       title: alert.titleName,
       body: `${nameRelease(alert)} is ready to watch.`,
       page: `/title/${alert.titleId}`,
       silent: await wasJustReminded(userId, alert),
-    });
-  }
-}
+    }),
+});
 
 export const startBackgroundAlertChecks = defineBackgroundCheck('episode-alerts', async () => {
   await restoreSession();
@@ -25,5 +27,5 @@ export const startBackgroundAlertChecks = defineBackgroundCheck('episode-alerts'
   if (!account || !tokens) return;
   await deliverWaitingAlerts(account.id);
   await redoReminders(account.id);
-  await deliverPartyInvitations();
+  await deliverPartyInvitations(account.id);
 });

@@ -26,8 +26,8 @@ export function cancelParty(id: string): Promise<Party> {
   return callApi(partyEndpoints.cancel, { params: { id } });
 }
 
-export async function collectInvitations(): Promise<Party[]> {
-  return (await callApi(partyEndpoints.collectInvitations, {})).items;
+export async function collectInvitations(shown: string[]): Promise<Party[]> {
+  return (await callApi(partyEndpoints.collectInvitations, { body: { shown } })).items;
 }
 
 export function fetchPartyComments(id: string, cursor: string | undefined): Promise<Paged<PartyComment>> {

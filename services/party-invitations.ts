@@ -1,5 +1,6 @@
 import { collectInvitations } from './parties-api';
 import { pushGateway } from './push-gateway';
+import { showEachOnce } from './show-once';
 
 const START_FORMAT = {
   weekday: 'short',
@@ -9,16 +10,17 @@ const START_FORMAT = {
   minute: '2-digit',
 } as const;
 
-/** Shows the invitations that the server has not yet given to this device. */
-export async function deliverPartyInvitations(): Promise<void> {
-  for (const { id, friend, episode, startsAt } of await collectInvitations()) {
+export const deliverPartyInvitations = showEachOnce({
+  storageName: 'shown-invitations',
+  collect: collectInvitations,
+  show({ id, friend, episode, startsAt }) {
     const start = new Date(startsAt).toLocaleString(undefined, START_FORMAT);
-    await pushGateway.deliver({
+    return pushGateway.deliver({
       id: `party-${id}`,
       title: `Watch party with ${friend.username}`,
       body: `${episode.titleName} E${episode.number}, ${start}`,
       page: '/parties',
       topic: 'parties',
     });
-  }
-}
+  },
+});

@@ -38,6 +38,6 @@ export function registerAlertDevice(body: { token: string; platform: string }): 
   return callApi(alertEndpoints.registerDevice, { body });
 }
 
-export async function collectAlerts(): Promise<EpisodeAlert[]> {
-  return (await callApi(alertEndpoints.collect, {})).items;
+export async function collectAlerts(shown: string[]): Promise<EpisodeAlert[]> {
+  return (await callApi(alertEndpoints.collect, { body: { shown } })).items;
 }

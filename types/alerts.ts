@@ -14,6 +14,10 @@ export const alertSchema = z.object({
 });
 export type EpisodeAlert = z.infer<typeof alertSchema>;
 
+/** A device that was away for long is given a few at a time; the lists have the rest. */
+export const MAX_COLLECTED = 20;
+export const shownIdsSchema = z.array(idSchema).max(MAX_COLLECTED);
+
 export const alertEndpoints = {
   list: endpoint({
     method: 'GET',
@@ -31,7 +35,8 @@ export const alertEndpoints = {
   collect: endpoint({
     method: 'POST',
     path: '/alerts/collect',
-    summary: 'Take the alerts that this device has not been given yet',
+    summary: 'The alerts that this device has yet to show. Without `shown`, each is returned only once',
+    body: z.object({ shown: shownIdsSchema.optional() }),
     response: listOf(alertSchema),
   }),
 };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { memberSchema } from './accounts';
+import { shownIdsSchema } from './alerts';
 import { idParams, idSchema, instantSchema, listOf, pageQuery, textSchema } from './common';
 import { endpoint } from './endpoint';
 import { clientEvent, serverEvent } from './socket-event';
@@ -93,7 +94,8 @@ export const partyEndpoints = {
   collectInvitations: endpoint({
     method: 'POST',
     path: '/parties/invitations/collect',
-    summary: 'The invitations that this sign-in has not been given yet',
+    summary: 'The invitations that this device has yet to show',
+    body: z.object({ shown: shownIdsSchema.default([]) }),
     response: listOf(partySchema),
   }),
 };

@@ -6,14 +6,13 @@ import type { ServerContext } from '@/server/context';
 import { pastCursor, toPage } from '@/server/db/paging';
 import { toFlag } from '@/server/db/schema';
 import { visibleTo } from '@/server/relations/reach';
+import { MAX_COLLECTED } from '@/types/alerts';
 import type { Paged } from '@/types/common';
 import type { Party, PartyShelf } from '@/types/parties';
 import { notFound } from '@/types/refusal';
 import { friendIn, isFinished, loadOwnParty, selectParties, timelineOf, type TimedParty } from './party-rows';
 
 const PAGE_SIZE = 30;
-/** A device that was away for long is told of the soonest few; the list has the rest. */
-const MAX_COLLECTED = 20;
 
 async function toParties(context: ServerContext, userId: string, rows: TimedParty[]): Promise<Party[]> {
   if (rows.length === 0) return [];
@@ -83,10 +82,11 @@ export async function listParties(
   return { ...page, items: await toParties(context, userId, page.items) };
 }
 
-/** Each sign-in is given each invitation once, so an open browser tab does not swallow the phone's. */
+/** An invitation waits for each sign-in until that device names it in `shown`. */
 export async function collectInvitations(
   context: ServerContext,
   { id, sessionId }: Caller,
+  shown: string[],
 ): Promise<Party[]> {
   const { db } = context;
   const given = db.selectFrom('partyInvitations').select('partyId').where('sessionId', '=', sessionId);
@@ -96,13 +96,13 @@ export async function collectInvitations(
     .orderBy('startsAt')
     .limit(MAX_COLLECTED)
     .execute();
-  if (waiting.length === 0) return [];
-  const claimed = await db
-    .insertInto('partyInvitations')
-    .values(waiting.map((party) => ({ sessionId, partyId: party.id })))
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('partyId')
-    .execute();
-  const fresh = waiting.filter((party) => claimed.some(({ partyId }) => partyId === party.id));
-  return toParties(context, id, fresh);
+  const delivered = waiting.filter((party) => shown.includes(party.id));
+  if (delivered.length > 0)
+    await db
+      .insertInto('partyInvitations')
+      .values(delivered.map((party) => ({ sessionId, partyId: party.id })))
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  const unshown = waiting.filter((party) => !shown.includes(party.id));
+  return toParties(context, id, unshown);
 }

@@ -78,7 +78,7 @@ export function partyRoutes(router: Router, context: ServerContext): void {
   router.handle(partyEndpoints.comments, ({ caller, params, query }) =>
     listComments(context, caller.id, params.id, query.cursor),
   );
-  router.handle(partyEndpoints.collectInvitations, async ({ caller }) => ({
-    items: await collectInvitations(context, caller),
+  router.handle(partyEndpoints.collectInvitations, async ({ caller, body }) => ({
+    items: await collectInvitations(context, caller, body.shown),
   }));
 }

@@ -3,15 +3,13 @@ import type { Caller } from '@/server/accounts/authenticate';
 import type { ServerContext } from '@/server/context';
 import { byTime, pastCursor, toPage } from '@/server/db/paging';
 import type { Db } from '@/server/db/schema';
-import type { EpisodeAlert } from '@/types/alerts';
+import { MAX_COLLECTED, type EpisodeAlert } from '@/types/alerts';
 import type { Paged } from '@/types/common';
 import type { AnnouncementRow } from './tables';
 
 type TitledAnnouncement = AnnouncementRow & { titleName: string; coverKey: string | null };
 
 const PAGE_SIZE = 50;
-/** A device that was away for long gets the newest few as notifications; the list has the rest. */
-const MAX_COLLECTED = 20;
 
 function selectAnnouncements(db: Db) {
   return db
@@ -70,24 +68,32 @@ export async function registerDevice(
     .execute();
 }
 
-/** Each sign-in is given each alert once, so an open browser tab does not swallow the phone's. */
+/**
+ * Delivery is kept for each sign-in, so an open browser tab does not swallow the phone's alert.
+ * An alert waits until it is named in `shown`; for a caller that sends none, being given counts as shown.
+ */
 export async function collectAlerts(
   context: ServerContext,
   { id, sessionId }: Caller,
+  shown: string[] | undefined,
 ): Promise<EpisodeAlert[]> {
   const { db } = context;
   const registeredAt = db.selectFrom('pushTokens').select('registeredAt').where('sessionId', '=', sessionId);
   const recent = await selectAlerts(db, id)
+    .leftJoin('alertDeliveries as delivery', (join) =>
+      join.onRef('delivery.announcementId', '=', 'announcements.id').on('delivery.sessionId', '=', sessionId),
+    )
+    .select('delivery.sessionId as deliveredTo')
     .where('announcements.createdAt', '>=', registeredAt)
     .limit(MAX_COLLECTED)
     .execute();
-  if (recent.length === 0) return [];
-  const claimed = await db
-    .insertInto('alertDeliveries')
-    .values(recent.map((row) => ({ sessionId, announcementId: row.id })))
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('announcementId')
-    .execute();
-  const fresh = new Set(claimed.map((row) => row.announcementId));
-  return recent.filter((row) => fresh.has(row.id)).map((row) => toAlert(context, row));
+  const waiting = recent.filter((row) => row.deliveredTo === null);
+  const delivered = waiting.filter((row) => shown?.includes(row.id) ?? true);
+  if (delivered.length > 0)
+    await db
+      .insertInto('alertDeliveries')
+      .values(delivered.map((row) => ({ sessionId, announcementId: row.id })))
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  return waiting.filter((row) => !shown?.includes(row.id)).map((row) => toAlert(context, row));
 }

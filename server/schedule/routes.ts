@@ -27,7 +27,7 @@ export function scheduleRoutes(router: Router, context: ServerContext): void {
   router.handle(alertEndpoints.registerDevice, ({ caller, body }) =>
     registerDevice(context, caller.sessionId, body),
   );
-  router.handle(alertEndpoints.collect, async ({ caller }) => ({
-    items: await collectAlerts(context, caller),
+  router.handle(alertEndpoints.collect, async ({ caller, body }) => ({
+    items: await collectAlerts(context, caller, body.shown),
   }));
 }

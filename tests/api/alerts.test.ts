@@ -56,6 +56,17 @@ test('each device collects an alert once, however often it registers', async () 
   }
 });
 
+test('an alert waits until the device says that it was shown', async () => {
+  const title = await addTitle(server.db);
+  const phone = await follower(title);
+  await phone.put('/alerts/device', { token: 'local', platform: 'ios' });
+  await publishBare(server.context, title.id, [1]);
+  const collect = async (...shown: string[]) => (await phone.post('/alerts/collect', { shown })).items;
+  const [alert] = await phone.alerts();
+  expect([await collect(), await collect(title.id)]).toEqual([[alert], [alert]]);
+  expect([await collect(alert.id), await collect()]).toEqual([[], []]);
+});
+
 test('a restart while followers are being told loses and repeats nothing, nor does publishing again', async () => {
   const first = await startTestServer();
   const title = await addTitle(first.db);

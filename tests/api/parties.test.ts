@@ -54,15 +54,17 @@ describe('scheduling', () => {
       expect(await refusalOf({ startsAt })).toMatchObject({ code: 'invalid', field: 'startsAt' });
   });
 
-  test('each sign-in of a guest who was offline is given the invitation once', async () => {
+  test('each sign-in of a guest who was offline is given the invitation until it has shown it', async () => {
     const { host, guest, partyId } = await newParty(server);
     const { accessToken } = await server.anonymous.post('/auth/login', {
       email: guest.email,
       password: PASSWORD,
     });
     for (const device of [guest, clientFor(server.url, accessToken)]) {
-      expect((await device.post('/parties/invitations/collect')).items).toMatchObject([{ id: partyId }]);
-      expect((await device.post('/parties/invitations/collect')).items).toEqual([]);
+      const collect = async (...shown: string[]) =>
+        (await device.post('/parties/invitations/collect', { shown })).items;
+      expect([await collect(), await collect()]).toMatchObject([[{ id: partyId }], [{ id: partyId }]]);
+      expect([await collect(partyId), await collect()]).toEqual([[], []]);
     }
     expect((await host.post('/parties/invitations/collect')).items).toEqual([]);
   });

@@ -120,6 +120,20 @@ test('an alert is silent within 10 minutes of its reminder, and rings after that
   expect(tray.shown).toHaveLength(2);
 });
 
+test('an alert whose answer is lost on the way is shown at the next try, and only then', async () => {
+  const received = jest.fn();
+  const stopListening = pushGateway.onReceive(received);
+  await server.ask('publish', titleId, 5);
+  const connected = globalThis.fetch;
+  globalThis.fetch = (...request) =>
+    connected(...request).then(() => Promise.reject(new TypeError('Network request failed')));
+  await expect(deliverWaitingAlerts(account.id)).rejects.toThrow();
+  globalThis.fetch = connected;
+  await Promise.all([1, 2, 3].map(() => deliverWaitingAlerts(account.id)));
+  expect(received.mock.calls).toMatchObject([[{ body: 'Ep 5 · Sub is ready to watch.' }]]);
+  stopListening();
+});
+
 test('no reminder is left after the finale', async () => {
   await withDeviceClockAt(timeOf(61.5), () => redoReminders(account.id));
   await remindedAt([timeOf(62)]);

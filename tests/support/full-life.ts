@@ -92,7 +92,7 @@ async function holdParties({ server, user, friend, episode, words }: Life): Prom
   const plan = { episodeId: episode.id, startsAt: toInstant(server.context.now()) };
   await user.post('/parties', { ...plan, guestId: friend.id });
   const { id } = await friend.post('/parties', { ...plan, guestId: user.id });
-  await user.post('/parties/invitations/collect');
+  await user.post('/parties/invitations/collect', { shown: [id] });
   const socket = await seat(user, id);
   const comment = await socket.tell('comment', { clientId: '1', text: words });
   await report(friend, { targetType: 'comment', targetId: comment.id });
