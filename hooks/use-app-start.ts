@@ -1,15 +1,12 @@
-import { Roboto_400Regular } from '@expo-google-fonts/roboto/400Regular';
-import { Roboto_700Bold } from '@expo-google-fonts/roboto/700Bold';
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { FONTS } from '@/constants/typography';
 import { connectionState } from '@/services/connection';
 import { watchConnection } from '@/services/connection-watch';
 import { reportError, startCrashReports } from '@/services/crash-reports';
+import { FONT_FILES } from '@/services/device/font-files';
 import { turnForPages } from '@/services/device/full-screen';
 import { keepAppForOffline } from '@/services/device/offline-shell';
 import { restoreSession } from '@/services/session';
@@ -31,11 +28,7 @@ focusManager.setEventListener((setFocused) => {
 
 /** True once the fonts and the stored sign-in are read; the splash stays until then. */
 export function useAppStart(): boolean {
-  const [hasFonts, fontError] = useFonts({
-    [FONTS.regular]: Roboto_400Regular,
-    [FONTS.bold]: Roboto_700Bold,
-    ...MaterialCommunityIcons.font,
-  });
+  const [hasFonts, fontError] = useFonts(FONT_FILES);
   const isRestored = useSession((session) => session.isRestored);
   // The system font will do if ours cannot load.
   const isReady = isRestored && (hasFonts || fontError !== null);

@@ -13,9 +13,10 @@ async function runProgram(args) {
 }
 
 async function setUp(programs) {
-  await ensurePrograms(programs);
-  ensurePackages();
-  ensureWebBuild();
+  const installed = ensurePrograms(programs);
+  // At a terminal it may ask questions, which other output would bury.
+  if (process.stdin.isTTY) await installed;
+  await Promise.all([installed, ensurePackages().then(ensureWebBuild)]);
 }
 
 const TASKS = {
@@ -26,21 +27,21 @@ const TASKS = {
   },
   server: () => runProgram([]),
   async admin() {
-    ensurePackages();
+    await ensurePackages();
     await runProgram(taskArguments.length > 0 ? taskArguments : ['--help']);
   },
   async test() {
     await setUp(['ffmpeg', 'chromium', 'postgresql', 'redis']);
-    run(`npx vitest run --maxWorkers=2 ${taskArguments.join(' ')}`);
-    if (taskArguments.length === 0) run('npx jest --maxWorkers=2');
+    await run(`npx vitest run --maxWorkers=2 ${taskArguments.join(' ')}`);
+    if (taskArguments.length === 0) await run('npx jest --maxWorkers=2');
   },
   /** npm calls this after every install too, but only a package that is being made needs the builds. */
   async prepare() {
     const isForGitInstall =
       process.env.INIT_CWD && !realpathSync(process.env.INIT_CWD).startsWith(realpathSync('.'));
     if (!isForGitInstall && !['pack', 'publish'].includes(process.env.npm_command)) return;
-    ensurePackages();
-    ensureWebBuild();
+    await ensurePackages();
+    await ensureWebBuild();
     // Parts of earlier builds would be packed too.
     rmSync('dist/server', { recursive: true, force: true });
     await import('./build-server.mjs');
@@ -48,7 +49,7 @@ const TASKS = {
   async bench() {
     await setUp(['ffmpeg', 'chromium', 'nginx']);
     await import('./build-server.mjs');
-    run(`npx tsx scripts/bench/run.ts ${taskArguments.join(' ')}`);
+    await run(`npx tsx scripts/bench/run.ts ${taskArguments.join(' ')}`);
   },
 };
 

@@ -2,8 +2,9 @@ import { createHash } from 'node:crypto';
 import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import subsetFont from 'subset-font';
-import { namedGlyphs } from './icon-glyphs.js';
+import { namedIconPoints } from './icon-glyphs.mjs';
 
+const ICONS = 'MaterialCommunityIcons';
 const LATIN = [
   [0x20, 0x17f],
   [0x2000, 0x22ff],
@@ -18,12 +19,11 @@ const pointsIn = (ranges) =>
   ranges.flatMap(([first, last]) => Array.from({ length: last - first + 1 }, (_, index) => first + index));
 
 /** A part with `ranges` is fetched only when a page shows one of its characters. */
-function partsOf(fontName) {
-  if (fontName === 'MaterialCommunityIcons')
-    return [{ family: 'material-community', points: Object.values(namedGlyphs()), isPreloaded: true }];
+function partsOf(family, font) {
+  if (family === ICONS) return [{ family, points: namedIconPoints(font), isPreloaded: true }];
   return [
-    { family: fontName, points: pointsIn(LATIN), ranges: LATIN, isPreloaded: true },
-    { family: fontName, points: pointsIn(BEYOND_LATIN), ranges: BEYOND_LATIN },
+    { family, points: pointsIn(LATIN), ranges: LATIN, isPreloaded: true },
+    { family, points: pointsIn(BEYOND_LATIN), ranges: BEYOND_LATIN },
   ];
 }
 
@@ -40,9 +40,15 @@ async function writeSubset(folder, font, { family, points }) {
   return url;
 }
 
-function fontFace({ family, url, ranges = [[0, 0x10ffff]] }) {
+function fontFace({ family, url, ranges }) {
   const range = ranges.map(([first, last]) => `U+${first.toString(16)}-${last.toString(16)}`).join(',');
   return `@font-face{font-family:"${family}";src:url("${url}");unicode-range:${range}}`;
+}
+
+/** The app finds the icons by this id, and loads them through expo-font as @expo/vector-icons requires. */
+function preloadLink({ family, url }) {
+  const id = family === ICONS ? ' id="icon-font"' : '';
+  return `<link${id} rel="preload" href="${url}" as="font" type="font/woff2" crossorigin>`;
 }
 
 /** Replaces the export's whole fonts with WOFF2 subsets, which the page fetches beside its script. */
@@ -51,15 +57,13 @@ export async function slimFonts(folder) {
   const faces = [];
   for (const name of (await readdir(folder, { recursive: true })).filter((name) => name.endsWith('.ttf'))) {
     const font = await readFile(join(folder, name));
-    for (const part of partsOf(basename(name).split('.')[0]))
+    for (const part of partsOf(basename(name).split('.')[0], font))
       faces.push({ ...part, url: await writeSubset(folder, font, part) });
     await rm(join(folder, name));
   }
-  const preloads = faces
-    .filter((face) => face.isPreloaded)
-    .map(({ url }) => `<link rel="preload" href="${url}" as="font" type="font/woff2" crossorigin>`);
-  // expo-font counts a family in the sheet with this id as loaded, so the first screen does not wait for it.
-  const sheet = `<style id="expo-generated-fonts">${faces.map(fontFace).join('')}</style>`;
+  const preloads = faces.filter((face) => face.isPreloaded).map(preloadLink);
+  const textFaces = faces.filter((face) => face.family !== ICONS).map(fontFace);
+  const sheet = `<style>${textFaces.join('')}</style>`;
   const page = join(folder, 'index.html');
   const html = await readFile(page, 'utf8');
   await writeFile(page, html.replace('</head>', `${preloads.join('')}${sheet}</head>`));

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { LIST_END_SPACE } from '@/constants/metrics';
 import { useRoom } from '@/hooks/use-room';
 import Button from './Button';
+import IdleBehind from './IdleBehind';
 import PairedRow from './PairedRow';
 import QueryView, { type QueryState } from './QueryView';
 import Spinner from './Spinner';
@@ -36,19 +37,21 @@ export default function QueryList<Item>({ query, empty, pairsUp, ...list }: Quer
     <Spinner />
   );
   return (
-    <FlashList
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-      // Left on, a row added at the top would arrive out of sight.
-      maintainVisibleContentPosition={{ disabled: true }}
-      onEndReachedThreshold={1}
-      onEndReached={fetchMore}
-      ListEmptyComponent={<QueryView query={query}>{() => <StateMessage {...empty} />}</QueryView>}
-      ListFooterComponent={query.hasNextPage && !query.isPaused ? moreToCome : null}
-      {...list}
-      {...(isPaired && { numColumns: 2, renderItem: renderPaired })}
-      data={query.data ?? []}
-    />
+    <IdleBehind>
+      <FlashList
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        // Left on, a row added at the top would arrive out of sight.
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReachedThreshold={1}
+        onEndReached={fetchMore}
+        ListEmptyComponent={<QueryView query={query}>{() => <StateMessage {...empty} />}</QueryView>}
+        ListFooterComponent={query.hasNextPage && !query.isPaused ? moreToCome : null}
+        {...list}
+        {...(isPaired && { numColumns: 2, renderItem: renderPaired })}
+        data={query.data ?? []}
+      />
+    </IdleBehind>
   );
 }
 

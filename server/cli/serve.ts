@@ -4,13 +4,11 @@ import { openContext, type ServerContext } from '@/server/context';
 import { FEATURES } from '@/server/features';
 import { keepWarm } from '@/server/keep-warm';
 import { startServer } from '@/server/start-server';
-import { keepHeapTight } from './memory';
 
 type Ending = 'stop' | 'restored';
 
 /** Resolves once the server has been told to stop and has finished the calls under way. */
 export async function serve(config: Config): Promise<void> {
-  keepHeapTight();
   for (let ending: Ending = 'restored'; ending === 'restored';) {
     const context = await openContext(config, FEATURES);
     try {

@@ -25,12 +25,6 @@ export interface SocketRouter {
   onDisconnect(listener: ConnectionListener): void;
 }
 
-/** Socket.IO keeps the opening request for a socket's whole life, though nothing reads it again. */
-function forgetHandshake({ handshake, request, conn }: Socket): void {
-  Object.assign(handshake, { headers: {}, auth: {} });
-  if (conn.transport.name === 'websocket') Object.assign(request, { headers: {}, rawHeaders: [], res: null });
-}
-
 /** Returns the events that it handles. */
 export function attachSockets(httpServer: HttpServer, context: ServerContext): ClientEvent[] {
   const handlers = new Map<string, { event: ClientEvent; handler: (call: never) => Promise<unknown> }>();
@@ -71,6 +65,8 @@ export function attachSockets(httpServer: HttpServer, context: ServerContext): C
 
   const { io } = context.realtime;
   io.attach(httpServer);
+  // As Socket.IO's tuning guide advises: nothing reads the opening request, and each socket would keep it.
+  io.engine.on('connection', (transport: { request: unknown }) => (transport.request = null));
   io.use((socket, next) => {
     authenticate(context, socket.handshake.auth.token).then(
       (caller) => {
@@ -86,7 +82,6 @@ export function attachSockets(httpServer: HttpServer, context: ServerContext): C
     );
   });
   io.on('connection', (socket) => {
-    forgetHandshake(socket);
     const connection: Connection = { caller: socket.data.caller, socket };
     void socket.join([userRoom(connection.caller.id), sessionRoom(connection.caller.sessionId)]);
     // A sign-in that ended during the handshake found no socket in its room to close.

@@ -3,11 +3,11 @@ import { join } from 'node:path';
 import type { Page, Route } from 'playwright-core';
 import { expect, onTestFinished, test } from 'vitest';
 import { FONTS } from '@/constants/typography';
-import { namedGlyphs } from '@/scripts/icon-glyphs.js';
 import { useBrowser } from '@/tests/support/browser';
 import { startChat } from '@/tests/support/chats';
 import { PASSWORD } from '@/tests/support/client';
 import { FIRST_LOAD_BUDGET, fetchedFiles } from '@/tests/support/first-load';
+import { keptIconPoints } from '@/tests/support/icons';
 import { addEpisode, addTitle } from '@/tests/support/rows';
 import { scratchDir } from '@/tests/support/scratch';
 import { startTestServer, useServer } from '@/tests/support/server';
@@ -59,7 +59,7 @@ test('the first load is within its budget, also where the browser accepts only g
 
 test('the fonts draw every icon that the source names and the alphabets of Roboto', async () => {
   const page = await open();
-  const icons = Object.values(namedGlyphs()).map((point) => String.fromCodePoint(point));
+  const icons = keptIconPoints().map((point) => String.fromCodePoint(point));
   const leftOut = String.fromCodePoint(0xf16e0); // abacus
   expect(await notDrawnBy(page, 'material-community', [...icons, leftOut])).toEqual([leftOut]);
   for (const family of Object.values(FONTS))

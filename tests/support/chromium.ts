@@ -1,5 +1,5 @@
 import { chromium, type Browser, type BrowserContextOptions, type Page } from 'playwright-core';
-import { findChromium } from '@/scripts/processes.mjs';
+import { findChromium, findProgram } from '@/scripts/processes.mjs';
 import { clientFor, PASSWORD, type TestUser } from './client';
 
 const LOOPBACK = ['127.0.0.1', 'localhost', '[::1]'];
@@ -20,6 +20,13 @@ export function chromiumOptions() {
 }
 
 export const launchChromium = (): Promise<Browser> => chromium.launch(chromiumOptions());
+
+/** Chromium without its own windows, where that is installed. It opens a profile in half the time, but has no devices. */
+export const launchHeadlessShell = (): Promise<Browser> =>
+  chromium.launch({
+    ...chromiumOptions(),
+    executablePath: process.env.CHROMIUM ?? findProgram('chromium-headless-shell') ?? findChromium(),
+  });
 
 /** What a browser stores once it is signed in as this user, past onboarding. */
 export async function signInItems(url: string, user: TestUser) {

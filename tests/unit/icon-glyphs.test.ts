@@ -2,9 +2,9 @@ import { readFileSync } from 'node:fs';
 import ts from 'typescript';
 import { expect, test } from 'vitest';
 import { appSourceFiles } from '@/scripts/app-sources.js';
-import { ALL_GLYPHS_FILE, namedGlyphs } from '@/scripts/icon-glyphs.js';
+import { ICON_POINTS, keptIconPoints } from '@/tests/support/icons';
 
-const allNames = Object.keys(JSON.parse(readFileSync(ALL_GLYPHS_FILE, 'utf8')));
+const allNames = Object.keys(ICON_POINTS);
 
 function nodesOf(node: ts.Node): ts.Node[] {
   const nodes = [node];
@@ -41,9 +41,9 @@ test('every icon that the type checker sees in use is kept in a release build', 
     );
   const casts = nodes.filter(ts.isAsExpression).filter((node) => isIconName(checker.getTypeAtLocation(node)));
 
-  const kept = namedGlyphs();
+  const kept = keptIconPoints();
   expect(used).toEqual(expect.arrayContaining(['home', 'arrow-left']));
-  expect(used.filter((name) => !(name in kept))).toEqual([]);
+  expect(used.filter((name) => !kept.includes(ICON_POINTS[name]))).toEqual([]);
   expect(casts.map((node) => node.getText())).toEqual([]);
-  expect(Object.keys(kept).length).toBeLessThan(allNames.length / 10);
+  expect(kept.length).toBeLessThan(allNames.length / 10);
 });
