@@ -27,8 +27,9 @@ export function usePagedQuery<Item>(
   return useInfiniteQuery({
     ...options,
     queryKey,
-    queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
-    initialPageParam: undefined as string | undefined,
+    queryFn: ({ pageParam, signal }) => fetchPage(pageParam ?? undefined, signal),
+    // Null, which is how the first page's cursor comes back from the stored cache.
+    initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     select: allItems<Item>,
   });
