@@ -29,7 +29,7 @@ export default function EpisodeRow({ title, episode }: EpisodeRowProps): ReactNo
   const facts = [
     completed && 'Watched',
     isMidway ? `${formatPosition(positionSec)} of ${length}` : length,
-    episode.hasDub && 'Dub',
+    episode.hasDub && 'Dub available',
   ];
   return (
     <>
