@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.sm,
     marginHorizontal: GUTTER,
-    marginVertical: SPACE.xs,
+    marginVertical: SPACE.sm,
   },
   text: { flex: 1 },
 });

@@ -7,6 +7,7 @@ import { parseRecords } from '@/server/imports/parse-records';
 import type { SourceRecord } from '@/server/imports/read-records';
 import { audioSchema, timeZoneSchema, type Audio } from '@/types/common';
 import { episodeNumberSchema, releaseNoteSchema } from '@/types/schedule';
+import { possibleDays } from './written-date';
 
 export interface ReleaseRecord {
   externalId: number;
@@ -17,7 +18,7 @@ export interface ReleaseRecord {
 }
 
 const DATE_TIME =
-  /^(\d{4}[-/.]\d\d?[-/.]\d\d?)(?:T|\s+)([0-2]?\d):([0-5]\d)(?::([0-5]\d)(\.\d+)?)?\s*(Z|UTC|[+-][01]\d(?::?[0-5]\d)?)?$/i;
+  /^(.{6,24}?)(?:T|\s)([0-2]?\d):([0-5]\d)(?::([0-5]\d)(\.\d+)?)? ?([AP]M)? ?(Z|UTC|[+-][01]\d(?::?[0-5]\d)?)?$/i;
 const LAST_SECOND = Date.UTC(2200, 0) / SECOND_MS;
 
 function offsetMs(offset: string): number {
@@ -25,19 +26,20 @@ function offsetMs(offset: string): number {
   return (sign === '-' ? -1 : 1) * (Number(hours) * HOUR_MS + Number(minutes) * MINUTE_MS);
 }
 
-/** The instant, or what is wrong with the text. Only year-first dates are read: 03/04 is two different days. */
+function hourOfDay(hours: number, halfOfDay: string | undefined): number {
+  return halfOfDay ? (hours % 12) + (/^p/i.test(halfOfDay) ? 12 : 0) : hours;
+}
+
+/** The instant, or what is wrong with the text. */
 function readInstant(text: string, timeZone: string | null | undefined): number | string {
-  const [, written = '', hours, minutes, seconds = '00', fraction = '0', offset] =
-    DATE_TIME.exec(text.normalize('NFKC')) ?? [];
-  // A Japanese spreadsheet saves 2027/1/8.
-  const date = written
-    .split(/[-/.]/)
-    .map((part) => part.padStart(2, '0'))
-    .join('-');
-  if (!z.iso.date().safeParse(date).success)
-    return 'Write a real date, year first, such as 2027-01-08T15:30+09:00.';
+  const [, written = '', hours, minutes, seconds = '00', fraction = '0', halfOfDay, offset] =
+    DATE_TIME.exec(text.normalize('NFKC').replace(/\s+/g, ' ')) ?? [];
+  const [date, otherDate] = possibleDays(written);
+  if (!date || (halfOfDay && Number(hours) > 12))
+    return 'Write a real date and time, such as 2027-01-08T15:30+09:00.';
+  if (otherDate) return `That could be ${date} or ${otherDate}. Write the year first.`;
   if (!offset && !timeZone) return 'Add an offset such as +09:00, or a timezone column.';
-  const time = `${hours}:${minutes}:${seconds}`;
+  const time = `${hourOfDay(Number(hours), halfOfDay)}:${minutes}:${seconds}`;
   const wallClock = wallClockToInstant(date, time, 'UTC') + Math.round(Number(fraction) * SECOND_MS);
   if (offset || !timeZone) return wallClock - offsetMs(offset ?? 'Z');
 

@@ -152,7 +152,9 @@ test('media that fell due while the server was down goes live at the next start'
 
 test.each([
   ['2027-01-08 15:00', 'Add an offset'],
-  ['03/04/2027 15:00Z', 'year first'],
+  ['03/04/2027 15:00Z', '2027-04-03 or 2027-03-04'],
+  ['17/01/27 15:00Z', 'real date'],
+  ['2027-01-08 15:00 AM UTC', 'real date'],
   ['2027-02-30T15:00Z', 'real date'],
   ['2027-11-07 01:30,,,America/New_York', 'clocks change'],
   ['2027-03-14 02:30,,,America/New_York', 'clocks change'],
@@ -175,6 +177,19 @@ test('a time is read by its offset or by the row’s zone', async () => {
   expect(await week('2027-01-08', 'America/Argentina/Buenos_Aires')).toMatchObject([
     { date: '2027-01-08', episodes: [1, 2, 3], airsAt: '2027-01-08T15:30:00.000Z' },
   ]);
+});
+
+test.each([
+  '17/01/2027 18:30Z',
+  '1/17/2027 6:30:00 PM UTC',
+  '17.01.2027 18:30Z',
+  '17-Jan-2027 18:30Z',
+  '"January 17, 2027, 6:30 pm UTC"',
+  '1/18/2027 12:30 AM +06:00',
+])('%s can mean one time only, and is read', async (cell) => {
+  const { week, importRows } = await followedShow();
+  await importRows(`1,${cell}`);
+  expect(await week('2027-01-17')).toMatchObject([{ airsAt: '2027-01-17T18:30:00.000Z' }]);
 });
 
 test('only staff put a release on a break, which stops the slot and survives an import', async () => {
