@@ -97,6 +97,19 @@ test('offline, a chat opens from the device; what is sent survives a reload and 
   ]);
 });
 
+test('a list of chats that the device kept is refreshed after a reload', async () => {
+  const { aki, ben, chatId } = await startChat(server);
+  await sayAll(ben, chatId, ['Earlier']);
+  const page = await open({ user: aki, path: '/chats' });
+  const kept = () => page.evaluate((key) => localStorage.getItem(key) ?? '', `account:${aki.id}:queries`);
+  await expect.poll(kept, PATIENT).toContain('Earlier');
+  await page.goto('about:blank');
+  await sayAll(ben, chatId, ['Meanwhile']);
+
+  await page.goto('/chats');
+  await expect.poll(() => button(page, /Meanwhile/).count(), PATIENT).toBe(1);
+});
+
 test('an episode is shared from Title Detail, older pages load, and a block closes the chat', async () => {
   const { aki, ben, chatId } = await startChat(server);
   await sayAll(ben, chatId, numbered(45));
