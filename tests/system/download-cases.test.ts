@@ -410,4 +410,18 @@ describe('on a controlled clock', () => {
       expect.stringContaining('expired'),
     ]);
   });
+
+  test('a clock that falls to 1970 and is put right costs nothing, also across a restart', async () => {
+    const { device, shownAfter } = await timed();
+    expect(shownAfter(1)).toBe('done: Valid for 29 days');
+    const rightTime = device.now;
+    device.now = 0;
+    await device.engine.clock.save();
+    device.now = rightTime;
+    await device.launch();
+    expect([shownAfter(1), shownAfter(5)]).toEqual([
+      'done: Valid for 28 days',
+      expect.stringContaining('expired'),
+    ]);
+  });
 });
