@@ -29,7 +29,7 @@ export default function ReasonChooser({ control }: ReasonChooserProps): ReactNod
               style={styles.reason}
             >
               <Icon
-                name={isChosen ? 'radiobox-marked' : 'radiobox-blank'}
+                name={isChosen ? 'radiobox-marked' : 'checkbox-blank-circle-outline'}
                 tone={isChosen ? 'accent' : 'muted'}
               />
               <Label size="control" style={styles.name}>
