@@ -27,6 +27,7 @@ program
     // A refusal or a system error names its cause; anything else is our fault and needs its stack.
     const cause = error instanceof RefusalError || error.code ? error.message || error.code : error;
     const outage = outageRefusalOf(error);
-    console.error(outage ? `${outage.message} (${error.message || error.code})` : cause);
+    if (outage) console.error(`${outage.message} (${error.message || error.code})`);
+    else console.error(error.code === 'ENOENT' && error.path ? `Cannot find ${error.path}.` : cause);
     process.exit(1);
   });
