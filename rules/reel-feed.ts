@@ -18,7 +18,7 @@ export interface Candidate {
 /** Reels whose titles have the same genres. */
 export interface CandidateGroup {
   genres: readonly string[];
-  /** Ranking is quickest when these are oldest first. */
+  /** Oldest first, so that ranking can stop at the first that is too old to make the page. */
   reels: readonly Candidate[];
 }
 
@@ -83,7 +83,8 @@ function rankPart(
     if (baseScore > highestScore || baseScore + NEWNESS_BONUS < lowestScore) continue;
     for (let at = reels.length - 1, reel = reels[at]; reel; reel = reels[--at]) {
       const score = baseScore + NEWNESS_BONUS / (1 + Math.max(0, asOf - reel.liveAt) / NEWNESS_HALVES_AT_MS);
-      if (score > highestScore || score < lowestScore) continue;
+      if (score < lowestScore) break;
+      if (score > highestScore) continue;
       const { id } = reel;
       if (after && (id === after.id || comesBefore(score, id, after))) continue;
       if (seenIds.has(id) !== isSeen || admits?.(reel) === false) continue;

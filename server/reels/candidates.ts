@@ -70,6 +70,12 @@ class CandidatePool {
     return this.groupsByGenres.get(genres)!;
   }
 
+  /** A reel from a server whose clock or commit lags comes after newer ones. */
+  private file(reel: PooledReel): void {
+    const { reels } = this.groupOf(reel.title.genres);
+    reels.splice(reels.findLastIndex(({ liveAt }) => liveAt <= reel.liveAt) + 1, 0, reel);
+  }
+
   /** Moves reels whose title's genres have changed, without reading any reel again. */
   private async followGenreChanges(): Promise<void> {
     const changes = new Map<PooledTitle, string>();
@@ -88,7 +94,7 @@ class CandidatePool {
     if (changes.size === 0) return;
     for (const [title, genres] of changes) title.genres = genres;
     this.groupsByGenres.clear();
-    for (const reel of this.reels.values()) this.groupOf(reel.title.genres).reels.push(reel);
+    for (const reel of this.reels.values()) this.file(reel);
   }
 
   private async catchUp(): Promise<CandidateGroup[]> {
@@ -122,7 +128,7 @@ class CandidatePool {
       const reel = { id: row.id, authorId: row.authorId, liveAt: row.liveAt, title };
       this.titles.set(row.titleId, title);
       this.reels.set(row.id, reel);
-      this.groupOf(title.genres).reels.push(reel);
+      this.file(reel);
     }
     const last = rows[READ_SIZE - 1];
     return last && [last.liveAt, last.id];
