@@ -5,7 +5,7 @@ import type { Trx } from '@/server/db/schema';
 import { isAnilistMedia } from '@/server/imports/anilist';
 import type { SourceRecord } from '@/server/imports/read-records';
 import { RefusalError } from '@/types/refusal';
-import { toAiringRecords, toReleaseRecords, type ReleaseRecord } from './release-records';
+import { toAiringRecords, type ReleaseRecord } from './release-records';
 import { markScheduleChanged, saveRelease } from './releases';
 
 const MAX_UNKNOWN_SHOWN = 20;
@@ -100,7 +100,8 @@ export async function importSchedule(
 ): Promise<string> {
   const plain = records.filter(({ values }) => !isAnilistMedia(values));
   if (plain.length === records.length) {
-    const releases = toReleaseRecords(records);
+    // Loaded here, since a server has no use for its date parser.
+    const releases = (await import('./release-rows')).toReleaseRecords(records);
     return context.db
       .transaction()
       .execute((trx) => saveReleases(context, trx, releases, { isComplete: false }));
