@@ -11,14 +11,14 @@ async function loadParts(): Promise<DeferredParts> {
   return (loaded ??= await import('./parts'));
 }
 
-/** Fetches the parts once the first screen has its answers. A failure is met again, and shown, on first use. */
+/** Fetches the parts and hls.js once the first screen has its answers. A failure is met again, and shown, on first use. */
 export function usePartsFetchedAhead(): void {
   const queryClient = useQueryClient();
   useEffect(() => {
     const timer = setInterval(() => {
       if (queryClient.isFetching() > 0) return;
       clearInterval(timer);
-      loadParts().catch(() => undefined);
+      Promise.all([loadParts(), import('hls.js')]).catch(() => undefined);
     }, QUIET_CHECK_MS);
     return () => clearInterval(timer);
   }, [queryClient]);

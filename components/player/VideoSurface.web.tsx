@@ -10,7 +10,7 @@ interface StreamHooks {
   onFailed(): void;
 }
 
-/** hls.js is large, so it is fetched with the first episode and not with the app. */
+/** hls.js is large, so it is no part of the first load. */
 async function attachStream(
   video: HTMLVideoElement,
   { url, startSec }: VideoLoad,
