@@ -77,6 +77,17 @@ describe('the feed', () => {
     expect((await wholeFeed(viewer)).at(-1)).toBe(added);
   });
 
+  it('ranks by age a reel that a lagging server made live', async () => {
+    const [viewer] = await members(1);
+    const newer = await reelsOf('Action', null, 25);
+    await viewer.get('/reels');
+    const late = await reelsOf('Action', null, 25);
+    const lagging = { liveAt: Date.now() - 30_000 };
+    await server.db.updateTable('reels').set(lagging).where('id', 'in', late).execute();
+    const feed = await wholeFeed(viewer);
+    expect([feed.slice(0, 25).sort(), feed.slice(25).sort()]).toEqual([newer.sort(), late.sort()]);
+  });
+
   it('refuses a cursor that is not its own', async () => {
     const [viewer] = await members(1);
     expect((await viewer.call('GET', '/reels?cursor=abc')).body).toMatchObject({
