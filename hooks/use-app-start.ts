@@ -6,11 +6,11 @@ import { AppState } from 'react-native';
 import { connectionState } from '@/services/connection';
 import { watchConnection } from '@/services/connection-watch';
 import { reportError, startCrashReports } from '@/services/crash-reports';
-import { FONT_FILES } from '@/services/device/font-files';
 import { turnForPages } from '@/services/device/full-screen';
 import { keepAppForOffline } from '@/services/device/offline-shell';
 import { restoreSession } from '@/services/session';
 import { useSession } from '@/store/session-store';
+import { FONT_FILES } from './font-files';
 
 void SplashScreen.preventAutoHideAsync();
 startCrashReports();
