@@ -59,6 +59,8 @@ test('the first load is within its budget, also where the browser accepts only g
 
 test('the fonts draw every icon that the source names and the alphabets of Roboto', async () => {
   const page = await open();
+  // The app declares the icon font as it starts.
+  await page.getByRole('button', { name: 'Create an account' }).waitFor();
   const icons = keptIconPoints().map((point) => String.fromCodePoint(point));
   const leftOut = String.fromCodePoint(0xf16e0); // abacus
   expect(await notDrawnBy(page, 'material-community', [...icons, leftOut])).toEqual([leftOut]);
