@@ -70,7 +70,7 @@ class CandidatePool {
     return this.groupsByGenres.get(genres)!;
   }
 
-  /** A reel from a server whose clock or commit lags comes after newer ones. */
+  /** Keeps the group oldest first, though a lagging server may deliver a reel after newer ones. */
   private file(reel: PooledReel): void {
     const { reels } = this.groupOf(reel.title.genres);
     reels.splice(reels.findLastIndex(({ liveAt }) => liveAt <= reel.liveAt) + 1, 0, reel);
