@@ -2,7 +2,6 @@ import type { AddressInfo } from 'node:net';
 import type { Endpoint } from '@/types/endpoint';
 import type { ClientEvent } from '@/types/socket-event';
 import type { ServerContext } from './context';
-import { oneServerAtATime } from './db/portable';
 import { addDemoOnce } from './demo/add-demo-once';
 import { buildApp } from './http/build-app';
 import { startWorker, type Worker } from './jobs/worker';
@@ -22,7 +21,7 @@ export async function startServer(context: ServerContext): Promise<RunningServer
   // These two load on use, which keeps a single server small.
   if (REDIS_URL) await (await import('./cluster/join-cluster')).joinCluster(context, REDIS_URL);
   if (METRICS_PORT) await (await import('./metrics/serve-metrics')).serveMetrics(context, METRICS_PORT);
-  await oneServerAtATime(context.db, () => addDemoOnce(context));
+  await addDemoOnce(context);
   const { app, endpoints } = await buildApp(context);
   const events = attachSockets(app.server, context);
   const worker = await startWorker(context);

@@ -6,6 +6,7 @@ import { FEATURES } from '@/server/features';
 import { outageRefusalOf } from '@/server/http/to-refusal';
 import { RefusalError } from '@/types/refusal';
 import { createCommandRunner } from './command-runner';
+import { demoProcessCommand } from './demo-process';
 import { serve } from './serve';
 
 // The built program lies in dist/server, beside dist/web.
@@ -17,8 +18,10 @@ const program = new Command('anime-watching-social').description(
 program
   .command('serve')
   .description('migrate and serve; the default')
-  .action(() => serve(readConfig(process.env)).then(() => process.exit(0)));
-for (const feature of FEATURES) feature.commands?.(program, createCommandRunner(FEATURES));
+  .action(() => serve(readConfig(process.env), fileURLToPath(import.meta.url)).then(() => process.exit(0)));
+const runCommand = createCommandRunner(FEATURES);
+for (const feature of FEATURES) feature.commands?.(program, runCommand);
+demoProcessCommand(program, runCommand);
 
 const given = process.argv.slice(2);
 program

@@ -4,14 +4,16 @@ import { openContext, type ServerContext } from '@/server/context';
 import { FEATURES } from '@/server/features';
 import { keepWarm } from '@/server/keep-warm';
 import { startServer } from '@/server/start-server';
+import { addDemoApart } from './demo-process';
 
 type Ending = 'stop' | 'restored';
 
 /** Resolves once the server has been told to stop and has finished the calls under way. */
-export async function serve(config: Config): Promise<void> {
+export async function serve(config: Config, programFile: string): Promise<void> {
   for (let ending: Ending = 'restored'; ending === 'restored';) {
     const context = await openContext(config, FEATURES);
     try {
+      await addDemoApart(context, programFile);
       await keepWarm(context);
       await startServer(context);
       ending = await runUntilEnded(context);
