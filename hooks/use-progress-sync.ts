@@ -5,9 +5,10 @@ import { connectionState } from '@/services/connection';
 import { fetchProgress } from '@/services/progress-api';
 import { usePlayerState } from '@/store/player-store';
 import { libraryChanged } from '@/types/library';
-import { progressChanged, titleProgressChanged } from '@/types/progress';
+import { titleProgressChanged } from '@/types/progress';
 import { refreshQueries } from './query-cache';
 import { LIBRARY_KEY, useLibrary, useLibraryAnswers } from './use-library';
+import { useListsFollowingSaves } from './use-lists-following-saves';
 import { titleProgressKey, useLedger, VIEWINGS_KEY } from './use-progress';
 import { WEEKS_KEY } from './use-schedule';
 import { useOnConnect, useServerEvent } from './use-server-event';
@@ -19,13 +20,9 @@ export function useProgressSync(): void {
   // Read here, so that Library is there offline even if its tab was never opened.
   useLibrary();
   useLibraryAnswers();
+  useListsFollowingSaves();
 
   const refresh = (queryKey: QueryKey): void => refreshQueries(queryClient, queryKey);
-  useServerEvent(progressChanged, (row) => {
-    ledger.accept([row]);
-    refresh(VIEWINGS_KEY);
-    if (row.completed) refresh(WEEKS_KEY);
-  });
   useServerEvent(titleProgressChanged, ({ titleId }) => {
     refresh(titleProgressKey(titleId));
     refresh(WEEKS_KEY);

@@ -11,6 +11,7 @@ import { useUserId } from './use-account';
 import { usePagedQuery, type PagedQuery } from './use-paged-query';
 
 export const VIEWINGS_KEY = ['viewings'];
+export const CONTINUE_KEY = [...VIEWINGS_KEY, 'continue'];
 export const titleProgressKey = (titleId: string): string[] => ['title-progress', titleId];
 
 export function useLedger(): ProgressLedger {
@@ -52,7 +53,7 @@ export function useMarkEpisode(episodeId: string): (mark: Omit<WatchedMark, 'upd
 export function useContinueWatching(): UseQueryResult<Viewing[]> {
   return useQuery({
     ...KEPT_ON_DEVICE,
-    queryKey: [...VIEWINGS_KEY, 'continue'],
+    queryKey: CONTINUE_KEY,
     queryFn: api.fetchContinueWatching,
   });
 }

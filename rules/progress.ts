@@ -131,6 +131,18 @@ export function isUnderWay({ updatedAt, resetAt, positionSec }: Progress): boole
   return positionSec > 0 || Date.parse(updatedAt) > Date.parse(resetAt ?? NEVER);
 }
 
+/** Whether the second only moves the position on, which leaves every list of viewings as it was. */
+export function isSameViewing(one: Progress, other: Progress): boolean {
+  return (
+    one.episodeId === other.episodeId &&
+    one.deviceId === other.deviceId &&
+    one.completed === other.completed &&
+    isUnderWay(one) === isUnderWay(other) &&
+    isPastThreshold(one.positionSec, one.durationSec) ===
+      isPastThreshold(other.positionSec, other.durationSec)
+  );
+}
+
 /** What a title's main button plays. With nothing after a finished episode, it is that episode again. */
 export function upNext<Episode extends Pick<EpisodeSummary, 'id' | 'number'>>(
   episodes: Episode[],

@@ -2,13 +2,15 @@ import type { Paged } from '@/types/common';
 import { progressEndpoints } from '@/types/progress';
 import type { Progress, ProgressWrite, Viewing, WatchedMark } from '@/types/progress';
 import { callApi } from './api';
+import { ownSocketId } from './realtime';
 
 export function fetchProgress(episodeId: string): Promise<Progress> {
   return callApi(progressEndpoints.get, { params: { episodeId } });
 }
 
 export function saveProgress(episodeId: string, body: ProgressWrite): Promise<Progress> {
-  return callApi(progressEndpoints.put, { params: { episodeId }, body }, { keepalive: true });
+  const query = { socketId: ownSocketId() };
+  return callApi(progressEndpoints.put, { params: { episodeId }, query, body }, { keepalive: true });
 }
 
 export async function saveMark(episodeId: string, body: WatchedMark): Promise<Progress[]> {

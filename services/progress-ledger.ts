@@ -33,6 +33,8 @@ export interface LedgerState {
   rows: Record<string, Progress | undefined>;
   /** By episode: the "Jump to" offer that the viewer has already answered. */
   declined: Record<string, number | undefined>;
+  /** The server's answer to this device's latest write. */
+  lastSaved?: Progress;
 }
 
 export interface ProgressLedger {
@@ -72,6 +74,7 @@ export function createProgressLedger(options: LedgerOptions): ProgressLedger {
       const progress = await api.saveProgress(episode.id, body);
       await load(episode.id);
       merge([progress]);
+      state.setState({ lastSaved: progress });
       // The write leaves the outbox next, so its result must be on the device first.
       await keep(episode.id);
     },

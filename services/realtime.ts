@@ -35,6 +35,11 @@ export function realtime(): RealtimeLink {
   return currentRealtime().link;
 }
 
+/** Undefined while the socket is not connected. */
+export function ownSocketId(): string | undefined {
+  return current?.socket.id;
+}
+
 /** Keeps the socket connected until the returned function is called. */
 export function keepRealtimeConnected(): () => void {
   const { socket } = currentRealtime();

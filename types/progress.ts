@@ -58,6 +58,13 @@ export const viewingSchema = z.object({
 export type Viewing = z.infer<typeof viewingSchema>;
 
 const episodeParams = z.object({ episodeId: idSchema });
+const saverQuery = z.object({
+  socketId: z
+    .string()
+    .regex(/^[\w-]{20}$/, 'Use the id of a Socket.IO socket.')
+    .optional()
+    .describe("The caller's own socket, which then is not sent `progress:changed`"),
+});
 
 export const progressEndpoints = {
   put: endpoint({
@@ -65,6 +72,7 @@ export const progressEndpoints = {
     path: '/progress/:episodeId',
     summary: 'Save a position, and get back the one that won',
     params: episodeParams,
+    query: saverQuery,
     body: progressWriteSchema,
     response: progressSchema,
   }),

@@ -9,8 +9,8 @@ import { loadPlace, loadTitlePlaces } from './places';
 import { boundedStamp, markWatched, savePosition } from './save';
 
 export function progressRoutes(router: Router, context: ServerContext): void {
-  router.handle(progressEndpoints.put, ({ caller, params, body }) =>
-    savePosition(context, caller, params.episodeId, body),
+  router.handle(progressEndpoints.put, ({ caller, params, query, body }) =>
+    savePosition(context, caller, params.episodeId, body, query.socketId),
   );
 
   router.handle(progressEndpoints.get, async ({ caller, params }) => {

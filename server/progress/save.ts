@@ -44,6 +44,7 @@ export async function savePosition(
   caller: Caller,
   episodeId: string,
   sent: ProgressWrite,
+  ownSocketId?: string,
 ): Promise<Progress> {
   const write = {
     ...sent,
@@ -76,7 +77,7 @@ export async function savePosition(
   if (!outcome) notFound('episode');
   if (outcome instanceof RefusalError) throw outcome;
   const { progress, accountChanged, moved } = outcome;
-  context.realtime.toUsers(caller.id, progressChanged, progress);
+  context.realtime.toOtherDevices(caller.id, ownSocketId, progressChanged, progress);
   if (moved) context.realtime.toUsers(caller.id, libraryChanged, { titleId: progress.titleId });
   if (accountChanged) await announceAccount(context, caller.id);
   const completedAt = completionsOf(write, progress.durationSec).sort().pop();

@@ -8,6 +8,13 @@ export const sessionRoom = (sessionId: string): string => `session:${sessionId}`
 export interface Realtime {
   io: Server;
   toUsers<Payload>(userIds: string | string[], event: ServerEvent<Payload>, payload: Payload): void;
+  /** To all of a user's sockets but the one that already knows. */
+  toOtherDevices<Payload>(
+    userId: string,
+    ownSocketId: string | undefined,
+    event: ServerEvent<Payload>,
+    payload: Payload,
+  ): void;
   toRooms<Payload>(rooms: string | string[], event: ServerEvent<Payload>, payload: Payload): void;
   toEveryone<Payload>(event: ServerEvent<Payload>, payload: Payload): void;
 }
@@ -22,6 +29,11 @@ export function createRealtime(): Realtime {
     io,
     toRooms,
     toUsers: (userIds, event, payload) => toRooms([userIds].flat().map(userRoom), event, payload),
+    toOtherDevices: (userId, ownSocketId, event, payload) =>
+      void io
+        .to(userRoom(userId))
+        .except(ownSocketId ?? [])
+        .emit(event.name, payload),
     toEveryone: (event, payload) => void io.emit(event.name, payload),
   };
 }

@@ -23,6 +23,18 @@ describe('saving a position', () => {
     expect(await (await server.signUp()).get(pathOf(1))).toMatchObject({ positionSec: 0, completed: false });
   });
 
+  it('spares the socket that the saving device names, and no other', async () => {
+    const { user, pathOf } = await newViewing(server);
+    const [own, other] = await Promise.all([user.connect(), user.connect()]);
+    const write = (positionSec: number) => ({ positionSec, updatedAt: hoursAgo(1 / positionSec) });
+    const first = await user.put(`${pathOf(2)}?socketId=${own.id}`, write(1));
+    const second = await user.put(pathOf(2), write(2));
+    await expect.poll(() => other.received('progress:changed')).toEqual([first, second]);
+    await expect.poll(() => own.received('progress:changed')).toEqual([second]);
+    expect((await user.call('PUT', `${pathOf(2)}?socketId=user:${user.id}`, write(3))).status).toBe(400);
+    for (const socket of [own, other]) socket.close();
+  });
+
   it('keeps the newer position against a late upload, and follows a rewind', async () => {
     const { play } = await newViewing(server);
     await play(1, 1152, { updatedAt: hoursAgo(1), deviceId: 'b' });

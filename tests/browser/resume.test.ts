@@ -44,6 +44,43 @@ test('Title Detail follows another device, marks episodes, and Home dismisses a 
   await expect.poll(() => page.getByText('Continue Watching').count(), PATIENT).toBe(0);
 });
 
+test('Home follows saves without fetching its list for each, and brings a dismissed title back', async () => {
+  const { user, title, save } = await newViewer();
+  const page = await open({ user });
+  const showsSave = async (seconds: number) => {
+    await save(60 + seconds);
+    await button(page, new RegExp(`E3 · 1:${seconds} of`)).waitFor();
+  };
+  await showsSave(10);
+  await showsSave(11);
+  await page.waitForLoadState('networkidle');
+  const fetched: string[] = [];
+  page.on(
+    'request',
+    (request) => request.url().endsWith('/continue-watching') && fetched.push(request.url()),
+  );
+  for (let seconds = 12; seconds < 22; seconds++) await showsSave(seconds);
+  // The socket's first connection may still refresh everything once.
+  expect(fetched.length).toBeLessThan(3);
+
+  await button(page, `Dismiss ${title.name}`).click();
+  await page.getByText('Continue Watching').waitFor({ state: 'detached' });
+  await showsSave(30);
+});
+
+test("a device's own playback changes Home's list, though the server sends it no event", async () => {
+  const { user, title, episode, save } = await newViewer();
+  await save(807);
+  const page = await open({ user });
+  await expect
+    .poll(() => server.context.realtime.io.sockets.adapter.rooms.has(`user:${user.id}`), PATIENT)
+    .toBe(true);
+  const saving = page.waitForRequest((request) => request.url().includes(`${episode.id}?socketId=`));
+  await button(page, `Play ${title.name}, episode 3`).click();
+  await saving;
+  await expect.poll(() => page.getByText('Continue Watching').count(), PATIENT).toBe(0);
+});
+
 test("a server that does not answer leaves the device's own position to start from", async () => {
   const { user, episode, save } = await newViewer();
   await save(300);
