@@ -47,7 +47,7 @@ const TASKS = {
     await import('./build-server.mjs');
   },
   async bench() {
-    await setUp(['ffmpeg', 'chromium', 'nginx']);
+    await setUp(['ffmpeg', 'chromium', 'nginx', 'postgresql']);
     await import('./build-server.mjs');
     await run(`npx tsx scripts/bench/run.ts ${taskArguments.join(' ')}`);
   },

@@ -54,7 +54,7 @@ export async function openContext(
     secret,
     features,
     media: createMediaStore(config.MEDIA_DIR, secret, now),
-    realtime: createRealtime(),
+    realtime: createRealtime(config.REDIS_URL !== undefined),
     rateLimits: createRateLimits(config.RATE_LIMITS),
     onClose: (cleanUp) => void cleanUps.unshift(cleanUp),
     async close() {

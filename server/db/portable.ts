@@ -38,6 +38,23 @@ export function precompiled<Row>(query: Compilable<Row>): (db: Db, ...values: un
   return async (db, ...parameters) => (await db.executeQuery<Row>({ ...compiled, parameters })).rows;
 }
 
+const PRECOMPILED_ROWS = 25;
+
+/** Like `precompiled`, for a statement over a list of rows. It is compiled once for each number of them. */
+export function precompiledForRows<Row>(
+  queryFor: (rowCount: number) => Compilable<Row>,
+): (db: Db, rows: unknown[][]) => Promise<Row[]> {
+  const byRowCount: ReturnType<typeof precompiled<Row>>[] = [];
+  return async (db, rows) => {
+    const found: Row[] = [];
+    for (const chunk of inChunks(rows, PRECOMPILED_ROWS)) {
+      const run = (byRowCount[chunk.length] ??= precompiled(queryFor(chunk.length)));
+      found.push(...(await run(db, ...([] as unknown[]).concat(...chunk))));
+    }
+    return found;
+  };
+}
+
 /** Splits work so that one statement stays within both databases' limits on values. */
 export function* inChunks<Item>(items: readonly Item[], size = 500): Generator<Item[]> {
   for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);

@@ -1,11 +1,6 @@
 import cors from '@fastify/cors';
 import multipart from '@fastify/multipart';
-import fastify, {
-  type FastifyBaseLogger,
-  type FastifyInstance,
-  type FastifyReply,
-  type FastifyRequest,
-} from 'fastify';
+import fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
 import type { ServerContext } from '@/server/context';
 import { API_PREFIX, SERVER_TIME_HEADER, type Endpoint } from '@/types/endpoint';
 import { healthEndpoint } from '@/types/health';
@@ -38,17 +33,17 @@ export async function buildApp(
     trustProxy: trustedProxies(context.config.TRUST_PROXY),
     routerOptions: { maxParamLength: 300 },
   });
-  // Fastify's own logger stays off: it would print signed URLs.
-  const log: FastifyBaseLogger = context.log;
   app.addHook('onSend', (request, reply, _payload, done) => {
     reply.header(SERVER_TIME_HEADER, context.now()).header('x-content-type-options', 'nosniff');
     // A phone's HTTP cache would otherwise keep an account's answers on disk, past its sign-out.
     if (request.url.startsWith(API_PREFIX) && !reply.hasHeader('cache-control'))
       reply.header('cache-control', 'no-store');
-    log.debug(
-      { method: request.method, route: request.routeOptions.url, status: reply.statusCode },
-      'Answered',
-    );
+    // Fastify's own logger stays off: it would print signed URLs.
+    if (context.log.isLevelEnabled('debug'))
+      context.log.debug(
+        { method: request.method, route: request.routeOptions.url, status: reply.statusCode },
+        'Answered',
+      );
     done();
   });
   const { recordCall } = context;

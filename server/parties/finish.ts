@@ -1,6 +1,8 @@
+import { sql } from 'kysely';
 import { JOIN_AHEAD_MS, PARTY_XP } from '@/rules/parties';
 import { announceAccount } from '@/server/accounts/users';
-import type { ServerContext } from '@/server/context';
+import { perContext, type ServerContext } from '@/server/context';
+import { precompiled } from '@/server/db/portable';
 import type { Completion } from '@/server/feature';
 import { changeParty } from './lifecycle';
 import { isFinished, membersOf } from './party-rows';
@@ -25,20 +27,29 @@ async function completeIn(context: ServerContext, partyId: string, userId: strin
     for (const id of membersOf(change.after)) await announceAccount(context, id);
 }
 
+// Asked on every tick of an episode's last minutes.
+const unfinishedQuery = perContext(({ db }) =>
+  precompiled(
+    db
+      .selectFrom('parties')
+      .select('id')
+      .where((eb) => eb.and({ episodeId: '', state: sql.lit('live' as const) }))
+      .where((eb) =>
+        eb.or([
+          eb.and({ hostId: '', hostCompleted: eb.lit(0) }),
+          eb.and({ guestId: '', guestCompleted: eb.lit(0) }),
+        ]),
+      )
+      .where('startsAt', '<=', 0),
+  ),
+);
+
 /** A completion counts for a party when the viewer is in it at the time. */
 export async function countCompletion(
   context: ServerContext,
   { userId, episodeId, at }: Completion,
 ): Promise<void> {
-  const parties = await context.db
-    .selectFrom('parties')
-    .select('id')
-    .where((eb) => eb.and({ episodeId, state: 'live' as const }))
-    .where((eb) =>
-      eb.or([eb.and({ hostId: userId, hostCompleted: 0 }), eb.and({ guestId: userId, guestCompleted: 0 })]),
-    )
-    .where('startsAt', '<=', at + JOIN_AHEAD_MS)
-    .execute();
+  const parties = await unfinishedQuery(context)(context.db, episodeId, userId, userId, at + JOIN_AHEAD_MS);
   for (const { id } of parties) {
     if ((await presentIn(context, id)).includes(userId)) await completeIn(context, id, userId);
   }

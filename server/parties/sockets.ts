@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@/rules/time';
 import type { ServerContext } from '@/server/context';
 import { toFlag } from '@/server/db/schema';
-import { refusalPastEnd } from '@/server/progress/save';
+import { refusalPastEnd } from '@/server/progress/apply-positions';
 import type { Connection, SocketRouter } from '@/server/realtime/socket-router';
 import {
   joinParty,

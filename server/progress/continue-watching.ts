@@ -3,7 +3,7 @@ import { isPastThreshold, isUnderWay } from '@/rules/progress';
 import { toInstant } from '@/rules/time';
 import { loadTitleSummaries } from '@/server/catalogue/title-summaries';
 import { perContext, type ServerContext } from '@/server/context';
-import { precompiled } from '@/server/db/portable';
+import { precompiledForRows } from '@/server/db/portable';
 import { toFlag, type Db } from '@/server/db/schema';
 import { toEpisodeSummary } from '@/server/media/episode-summaries';
 import { titleProgressChanged, type Viewing } from '@/types/progress';
@@ -13,10 +13,10 @@ import { loadTitlePlaces, type Place } from './places';
 const SHELF_SIZE = 30;
 
 const advanceQuery = perContext(({ db }) =>
-  precompiled(
+  precompiledForRows((count) =>
     db
       .insertInto('titleBookmarks')
-      .values({ userId: '', titleId: '', episodeNumber: 0, atEnd: 0, activeAt: 0 })
+      .values(Array(count).fill({ userId: '', titleId: '', episodeNumber: 0, atEnd: 0, activeAt: 0 }))
       .onConflict((conflict) =>
         conflict
           .columns(['userId', 'titleId'])
@@ -34,22 +34,20 @@ const advanceQuery = perContext(({ db }) =>
   ),
 );
 
-/** Puts the title's bookmark in this episode, unless it is in one that was played later. */
-export async function advanceBookmark(
-  context: ServerContext,
-  db: Db,
-  { userId, episodeNumber, progress }: Place,
-): Promise<void> {
-  if (!isUnderWay(progress)) return;
-  const atEnd = toFlag(isPastThreshold(progress.positionSec, progress.durationSec));
-  await advanceQuery(context)(
-    db,
-    userId,
-    progress.titleId,
-    episodeNumber,
-    atEnd,
-    Date.parse(progress.updatedAt),
-  );
+/** Puts each title's bookmark in its place that was played last, unless it is in one that was played later. */
+export async function advanceBookmarks(context: ServerContext, db: Db, places: Place[]): Promise<void> {
+  const inOrder = places
+    .filter(({ progress }) => isUnderWay(progress))
+    .map((place) => ({ place, activeAt: Date.parse(place.progress.updatedAt) }))
+    .sort((a, b) => a.activeAt - b.activeAt || a.place.episodeNumber - b.place.episodeNumber);
+  // PostgreSQL lets one statement change a row only once.
+  const latest = new Map<string, unknown[]>();
+  for (const { place, activeAt } of inOrder) {
+    const { titleId, positionSec, durationSec } = place.progress;
+    const atEnd = toFlag(isPastThreshold(positionSec, durationSec));
+    latest.set(place.userId + titleId, [place.userId, titleId, place.episodeNumber, atEnd, activeAt]);
+  }
+  await advanceQuery(context)(db, [...latest.values()]);
 }
 
 /** For after marking, which can send the bookmark back to an episode that was played earlier. */
@@ -64,11 +62,7 @@ export async function rebuildBookmark(
     .set({ activeAt: 0 })
     .where((eb) => eb.and({ userId, titleId }))
     .execute();
-  const latest = (await loadTitlePlaces(db, userId, titleId))
-    .filter(({ progress }) => isUnderWay(progress))
-    .sort((a, b) => Date.parse(a.progress.updatedAt) - Date.parse(b.progress.updatedAt))
-    .at(-1);
-  if (latest) await advanceBookmark(context, db, latest);
+  await advanceBookmarks(context, db, await loadTitlePlaces(db, userId, titleId));
 }
 
 /** For each title, the episode last played, or the one after it if that was played to its end. */

@@ -1,9 +1,11 @@
+import { sql, type InferResult } from 'kysely';
 import { blankProgress } from '@/rules/progress';
 import { toInstant } from '@/rules/time';
 import { perContext, type ServerContext } from '@/server/context';
-import { precompiled } from '@/server/db/portable';
+import { precompiledForRows } from '@/server/db/portable';
 import { toFlag, type Db } from '@/server/db/schema';
 import type { Progress } from '@/types/progress';
+import { notFound } from '@/types/refusal';
 import type { ProgressRow } from './tables';
 
 /** One viewer's progress in one episode, with what only the server keeps. */
@@ -24,17 +26,25 @@ const CHANGING_COLUMNS = [
   'xpDate',
 ] as const;
 
-const selectPlaces = (db: Db, userId: string) =>
+export interface PlaceKey {
+  userId: string;
+  episodeId: string;
+}
+
+// prettier-ignore
+const PLACE_COLUMNS = ['episodes.id', 'episodes.titleId', 'number', 'durationSec', ...CHANGING_COLUMNS] as const;
+
+const selectTitlePlaces = (db: Db, userId: string, titleId: string) =>
   db
     .selectFrom('episodes')
     .leftJoin('progress', (join) =>
       join.onRef('progress.episodeId', '=', 'episodes.id').on('progress.userId', '=', userId),
     )
-    .select(['episodes.id', 'episodes.titleId', 'number', 'durationSec'])
-    .select(['positionSec', 'completed', 'updatedAt', 'completedAt', 'resetAt'])
-    .select(['deviceId', 'displacedSec', 'playedAt', 'xpDate']);
+    .select(PLACE_COLUMNS)
+    .where('episodes.titleId', '=', titleId)
+    .orderBy('number');
 
-type PlaceRow = Awaited<ReturnType<ReturnType<typeof selectPlaces>['executeTakeFirstOrThrow']>>;
+type PlaceRow = InferResult<ReturnType<typeof selectTitlePlaces>>[number];
 
 function toPlace(userId: string, row: PlaceRow): Place {
   const progress = blankProgress(row);
@@ -69,12 +79,28 @@ function toProgressRow({ userId, progress, playedAt, xpDate }: Place): ProgressR
 
 const ALL_COLUMNS = ['userId', 'episodeId', ...CHANGING_COLUMNS] as const;
 
+const BLANK_ROW = Object.fromEntries(ALL_COLUMNS.map((column) => [column, ''])) as unknown as ProgressRow;
+
 const hotQueries = perContext(({ db }) => ({
-  load: precompiled(selectPlaces(db, '').where('episodes.id', '=', '')),
-  store: precompiled(
+  load: precompiledForRows((count) =>
+    db
+      // Both databases give these names to the columns of a list of values.
+      .selectFrom(
+        sql<{
+          column1: string;
+          column2: string;
+        }>`(values ${sql.join(Array(count).fill(sql`(${''}, ${''})`))})`.as('wanted'),
+      )
+      .innerJoin('episodes', 'episodes.id', 'wanted.column2')
+      .leftJoin('progress', (join) =>
+        join.onRef('progress.episodeId', '=', 'episodes.id').onRef('progress.userId', '=', 'wanted.column1'),
+      )
+      .select(['wanted.column1 as userId', ...PLACE_COLUMNS]),
+  ),
+  store: precompiledForRows((count) =>
     db
       .insertInto('progress')
-      .values(Object.fromEntries(ALL_COLUMNS.map((column) => [column, ''])) as unknown as ProgressRow)
+      .values(Array<ProgressRow>(count).fill(BLANK_ROW))
       .onConflict((conflict) =>
         conflict
           .columns(['episodeId', 'userId'])
@@ -85,27 +111,32 @@ const hotQueries = perContext(({ db }) => ({
   ),
 }));
 
-/** Undefined when there is no such episode. */
-export async function loadPlace(
+/** In no order, and without the episodes that do not exist. */
+export async function loadPlaces(context: ServerContext, db: Db, keys: PlaceKey[]): Promise<Place[]> {
+  const rows = await hotQueries(context).load(
+    db,
+    keys.map(({ userId, episodeId }) => [userId, episodeId]),
+  );
+  return rows.map((row) => toPlace(row.userId, row));
+}
+
+export async function requirePlace(
   context: ServerContext,
-  db: Db,
   userId: string,
   episodeId: string,
-): Promise<Place | undefined> {
-  const [row] = await hotQueries(context).load(db, userId, episodeId);
-  return row && toPlace(userId, row);
+): Promise<Place> {
+  return (await loadPlaces(context, context.db, [{ userId, episodeId }]))[0] ?? notFound('episode');
 }
 
 /** Every episode of a title in order, played or not. */
 export async function loadTitlePlaces(db: Db, userId: string, titleId: string): Promise<Place[]> {
-  const rows = await selectPlaces(db, userId)
-    .where('episodes.titleId', '=', titleId)
-    .orderBy('number')
-    .execute();
-  return rows.map((row) => toPlace(userId, row));
+  return (await selectTitlePlaces(db, userId, titleId).execute()).map((row) => toPlace(userId, row));
 }
 
-export async function storePlace(context: ServerContext, db: Db, place: Place): Promise<void> {
-  const row = toProgressRow(place);
-  await hotQueries(context).store(db, ...ALL_COLUMNS.map((column) => row[column]));
+/** Takes each place at most once. */
+export async function storePlaces(context: ServerContext, db: Db, places: Place[]): Promise<void> {
+  await hotQueries(context).store(
+    db,
+    places.map(toProgressRow).map((row) => ALL_COLUMNS.map((column) => row[column])),
+  );
 }

@@ -2,10 +2,9 @@ import { NEVER } from '@/rules/progress';
 import type { ServerContext } from '@/server/context';
 import type { Router } from '@/server/http/router';
 import { progressEndpoints } from '@/types/progress';
-import { notFound } from '@/types/refusal';
 import { dismissTitle, listContinueWatching } from './continue-watching';
 import { listHistory } from './history';
-import { loadPlace, loadTitlePlaces } from './places';
+import { loadTitlePlaces, requirePlace } from './places';
 import { boundedStamp, markWatched, savePosition } from './save';
 
 export function progressRoutes(router: Router, context: ServerContext): void {
@@ -14,8 +13,7 @@ export function progressRoutes(router: Router, context: ServerContext): void {
   );
 
   router.handle(progressEndpoints.get, async ({ caller, params }) => {
-    const place = await loadPlace(context, context.db, caller.id, params.episodeId);
-    return place?.progress ?? notFound('episode');
+    return (await requirePlace(context, caller.id, params.episodeId)).progress;
   });
 
   router.handle(progressEndpoints.mark, async ({ caller, params, body }) => ({

@@ -1,6 +1,5 @@
-import { applyMark, applyWrite, completionsOf } from '@/rules/progress';
-import { REWARD_REACH_DAYS } from '@/rules/rewards';
-import { formatPosition, localDate, shiftDate, toInstant } from '@/rules/time';
+import { applyMark, completionsOf } from '@/rules/progress';
+import { toInstant } from '@/rules/time';
 import type { Caller } from '@/server/accounts/authenticate';
 import { announceAccount } from '@/server/accounts/users';
 import type { ServerContext } from '@/server/context';
@@ -14,28 +13,14 @@ import {
   type WatchedMark,
 } from '@/types/progress';
 import { notFound, RefusalError } from '@/types/refusal';
-import { advanceBookmark, rebuildBookmark } from './continue-watching';
-import { commitFor } from './group-commit';
-import { loadPlace, loadTitlePlaces, storePlace } from './places';
-import { rewardCompletions } from './rewards';
-
-/** Players overshoot the stated length a little. Further than this is a mistake, and must not complete. */
-const OVERSHOOT_SEC = 60;
-
-export function refusalPastEnd(positionSec: number, durationSec: number): RefusalError | undefined {
-  if (positionSec <= durationSec + OVERSHOOT_SEC) return undefined;
-  return new RefusalError('invalid', `This episode ends at ${formatPosition(durationSec)}.`, 'positionSec');
-}
+import { applyPositions } from './apply-positions';
+import { rebuildBookmark } from './continue-watching';
+import { commitFor, commitStep } from './group-commit';
+import { loadTitlePlaces, requirePlace, storePlaces } from './places';
 
 /** A future stamp is lowered to now, or it would block every other device until then. */
 export function boundedStamp(context: ServerContext, stamp: string): string {
   return toInstant(Math.max(0, Math.min(Date.parse(stamp), context.now())));
-}
-
-function rewardDates(context: ServerContext, timezone: string, completions: string[]): string[] {
-  if (completions.length === 0) return [];
-  const oldest = shiftDate(localDate(context.now(), timezone), -REWARD_REACH_DAYS);
-  return completions.map((stamp) => localDate(Date.parse(stamp), timezone)).filter((date) => date >= oldest);
 }
 
 /** Commits a position with its XP, streak and library move, then tells the viewer's devices. */
@@ -51,29 +36,7 @@ export async function savePosition(
     updatedAt: boundedStamp(context, sent.updatedAt),
     completions: sent.completions?.map((stamp) => boundedStamp(context, stamp)),
   };
-  const outcome = await commitFor(context, caller.id, async (trx) => {
-    // Refusals are returned, because throwing would roll back the other writes of the group.
-    const before = await loadPlace(context, trx, caller.id, episodeId);
-    if (!before) return undefined;
-    const { durationSec } = before.progress;
-    const pastEnd = refusalPastEnd(write.positionSec, durationSec);
-    if (pastEnd) return pastEnd;
-    const progress = applyWrite(before.progress, write);
-    const completions = completionsOf(write, durationSec);
-    const { xpDate, accountChanged } = await rewardCompletions(
-      trx,
-      before,
-      rewardDates(context, caller.timezone, completions),
-    );
-    const stamp = Date.parse(write.updatedAt);
-    const playedAt = Math.max(before.playedAt ?? 0, stamp);
-    const after = { ...before, progress, playedAt, xpDate };
-    await storePlace(context, trx, after);
-    await advanceBookmark(context, trx, after);
-    const started = await moveOnStart(context, trx, before, stamp);
-    const ended = await moveOnCompletion(trx, before, progress);
-    return { progress, accountChanged, moved: started || ended };
-  });
+  const outcome = await commitStep(context, caller.id, applyPositions, { caller, episodeId, write });
   if (!outcome) notFound('episode');
   if (outcome instanceof RefusalError) throw outcome;
   const { progress, accountChanged, moved } = outcome;
@@ -94,7 +57,7 @@ export async function markWatched(
   episodeId: string,
   sent: WatchedMark,
 ): Promise<Progress[]> {
-  const target = (await loadPlace(context, context.db, userId, episodeId)) ?? notFound('episode');
+  const target = await requirePlace(context, userId, episodeId);
   const { titleId } = target.progress;
   const mark = { ...sent, updatedAt: boundedStamp(context, sent.updatedAt) };
   const { marked, moved } = await commitFor(context, userId, async (trx) => {
@@ -104,7 +67,7 @@ export async function markWatched(
     const outcome = { marked: [] as Progress[], moved: false };
     for (const before of places) {
       const progress = applyMark(before.progress, mark);
-      await storePlace(context, trx, { ...before, progress });
+      await storePlaces(context, trx, [{ ...before, progress }]);
       outcome.marked.push(progress);
       if (!mark.watched) continue;
       const started = await moveOnStart(context, trx, before, Date.parse(mark.updatedAt));

@@ -19,7 +19,8 @@ export interface Realtime {
   toEveryone<Payload>(event: ServerEvent<Payload>, payload: Payload): void;
 }
 
-export function createRealtime(): Realtime {
+/** `isShared` says that other servers hold sockets too. */
+export function createRealtime(isShared: boolean): Realtime {
   const io = new Server({ serveClient: false, maxHttpBufferSize: 128 * 1024, cors: { origin: '*' } });
   const toRooms: Realtime['toRooms'] = (rooms, event, payload) => {
     // Socket.IO reads an empty list of rooms as "everyone".
@@ -29,11 +30,13 @@ export function createRealtime(): Realtime {
     io,
     toRooms,
     toUsers: (userIds, event, payload) => toRooms([userIds].flat().map(userRoom), event, payload),
-    toOtherDevices: (userId, ownSocketId, event, payload) =>
-      void io
-        .to(userRoom(userId))
-        .except(ownSocketId ?? [])
-        .emit(event.name, payload),
+    toOtherDevices(userId, ownSocketId = '', event, payload) {
+      const room = userRoom(userId);
+      const here = io.sockets.adapter.rooms.get(room);
+      // Socket.IO encodes an event before it looks for listeners, and most viewers have one device open.
+      if (!isShared && (!here || (here.size === 1 && here.has(ownSocketId)))) return;
+      io.to(room).except(ownSocketId).emit(event.name, payload);
+    },
     toEveryone: (event, payload) => void io.emit(event.name, payload),
   };
 }

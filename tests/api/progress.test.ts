@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { openingPoint } from '@/rules/progress';
 import { HOUR_MS, toInstant } from '@/rules/time';
+import { inChunks } from '@/server/db/portable';
 import { commitFor } from '@/server/progress/group-commit';
 import { addEpisode, addTitle } from '../support/rows';
 import { useServer } from '../support/server';
@@ -90,6 +91,31 @@ describe('saving a position', () => {
     ]);
     expect(unknown.status).toBe(404);
     expect(saved.positionSec).toBe(1440);
+  });
+
+  it('gives a crowd of writes at once the result that they have one by one', async () => {
+    const writes = Array.from({ length: 60 }, (_, index) => ({
+      number: (index % 3) + 1,
+      positionSec: (index * 397) % 1440,
+      updatedAt: hoursAgo(((index * 7) % 60) / 1000 + 0.001),
+    }));
+    async function resultOf(groupSize: number) {
+      const { user, play, pathOf } = await newViewing(server);
+      for (const group of inChunks(writes, groupSize))
+        await Promise.all(
+          group.map(({ number, positionSec, updatedAt }) => play(number, positionSec, { updatedAt })),
+        );
+      const rows = await Promise.all([1, 2, 3].map((number) => user.get(pathOf(number))));
+      const { items } = await user.get('/continue-watching');
+      return {
+        rows: rows.map(({ positionSec, updatedAt, completedAt }) => [positionSec, updatedAt, completedAt]),
+        shelf: items.map(({ episode, positionSec }: any) => [episode.number, positionSec]),
+        xp: (await user.get('/me')).xp,
+      };
+    }
+    const together = await resultOf(writes.length);
+    expect(together).toEqual(await resultOf(1));
+    expect(together.xp).toBe(30);
   });
 
   it('rolls back only the failing write of a group', async () => {
