@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import CallLayer from '@/components/calls/CallLayer';
 import PlayerLayer from '@/components/player/PlayerLayer';
 import { useAccountSync } from '@/hooks/use-account-sync';
@@ -10,8 +10,7 @@ import { useDownloadRunner } from '@/hooks/use-download-runner';
 import { useProgressSync } from '@/hooks/use-progress-sync';
 import { useReelSync } from '@/hooks/use-reel-sync';
 
-/** What runs, and what floats above every page, for as long as an account is signed in. */
-export default function SignedInLayer(): ReactNode {
+function RunningLayer(): ReactNode {
   useAccountSync();
   useCommunitySync();
   useChatSync();
@@ -26,4 +25,10 @@ export default function SignedInLayer(): ReactNode {
       <CallLayer />
     </>
   );
+}
+
+/** What runs, and what floats above every page, for as long as an account is signed in. */
+export default function SignedInLayer(): ReactNode {
+  // The first page is drawn first.
+  return useDeferredValue(true, false) && <RunningLayer />;
 }
