@@ -40,7 +40,7 @@ const layerRules = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
 }));
 
 export default typescript.config(
-  { ignores: ['dist', 'data', '.cache', '.expo', 'android', 'ios', 'expo-env.d.ts'] },
+  { ignores: ['**/dist', 'data', '.cache', '**/.expo', 'android', 'ios', 'expo-env.d.ts'] },
   js.configs.recommended,
   typescript.configs.recommended,
   { languageOptions: { globals: { ...globals.node, ...globals.browser } } },

@@ -13,6 +13,7 @@ const BUILD_SETTINGS = [
   'package-lock.json',
   'scripts/finish-web.mjs',
   'scripts/icon-glyphs.mjs',
+  'scripts/web-caching.mjs',
   'scripts/web-fonts.mjs',
 ];
 

@@ -1,0 +1,1 @@
+export function prepareCaching(folder: string): Promise<void>;
