@@ -27,12 +27,15 @@ async function build(rows: IndexedRow[], last: Build | undefined): Promise<Build
   const reused = last && last.names.size <= 2 * rows.length ? last : undefined;
   const names = reused?.names ?? new NameIndex();
   const listings: Build['listings'] = new Map();
+  // Many titles have the same genres, and share one list of them.
+  const genreLists = new Map<string, string[]>();
   for (const chunk of inChunks(rows, ROWS_AT_ONCE)) {
     for (const { id, name, altNames, genres: genresText = '[]' } of chunk) {
       const digest = hash('sha1', genresText + altNames + name, 'base64');
       let listing = reused?.listings.get(id);
       if (listing?.digest !== digest) {
-        const genres: string[] = JSON.parse(genresText);
+        if (!genreLists.has(genresText)) genreLists.set(genresText, JSON.parse(genresText));
+        const genres = genreLists.get(genresText)!;
         listing = { id, digest, genres, slot: names.add({ name, altNames: JSON.parse(altNames), genres }) };
       }
       listings.set(listing.id, listing);

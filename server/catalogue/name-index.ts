@@ -1,5 +1,5 @@
-import { searchWords } from '@/rules/search-text';
-import { Vocabulary } from './vocabulary';
+import { isOneTypoApart, searchWords } from '@/rules/search-text';
+import { MIN_TYPO_LENGTH, Vocabulary } from './vocabulary';
 
 export interface Named {
   name: string;
@@ -26,9 +26,8 @@ export class NameIndex {
   /** Every name's search key on a line of its own, and where each line starts. */
   private allNames = '';
   private readonly starts = [0];
-  private readonly wholeNames = new Vocabulary();
   private readonly nameWords = new Vocabulary();
-  /** By slot, where the other two are by name. */
+  /** By slot, where the other is by name. */
   private readonly genreWords = new Vocabulary();
 
   /** Returns the slot that its score will be in. */
@@ -45,7 +44,6 @@ export class NameIndex {
       this.isMain.push(text === name);
       this.allNames += `${key}\n`;
       this.starts.push(this.allNames.length);
-      this.wholeNames.add(key, position);
       for (const word of words) this.nameWords.add(word, position);
     }
     this.firstNames.push(this.owners.length);
@@ -66,7 +64,7 @@ export class NameIndex {
     };
     this.matchText(typed, offer);
     this.matchWords([...new Set(words)].slice(0, MAX_QUERY_WORDS), offer);
-    this.wholeNames.forEachOneTypoFrom(typed, (position) => offer(position, RANK.nameTypo));
+    this.matchWithTypo(typed, offer);
     return scores;
   }
 
@@ -84,10 +82,24 @@ export class NameIndex {
   /** Names that hold the text anywhere, which also serves scripts that have no spaces. */
   private matchText(typed: string, offer: Offer): void {
     let position = 0;
-    for (let at = this.allNames.indexOf(typed); at >= 0; at = this.allNames.indexOf(typed, at + 1)) {
+    // A name's first match is its best.
+    for (let at = this.allNames.indexOf(typed); at >= 0; at = this.allNames.indexOf(typed, this.starts[position + 1])) {
       while (this.starts[position + 1]! <= at) position++;
       if (at > this.starts[position]!) offer(position, RANK.inside);
       else offer(position, this.lengthOf(position) === typed.length ? RANK.wholeName : RANK.start);
+    }
+  }
+
+  /** Whole names that are one typo away, which leaves the first or the last character alone. */
+  private matchWithTypo(typed: string, offer: Offer): void {
+    const { allNames, starts } = this;
+    const [first, last] = [typed.charCodeAt(0), typed.charCodeAt(typed.length - 1)];
+    for (let position = 0; position < this.owners.length; position++) {
+      const start = starts[position]!;
+      const end = starts[position + 1]! - 1;
+      if (Math.abs(end - start - typed.length) > 1 || Math.max(end - start, typed.length) < MIN_TYPO_LENGTH) continue;
+      if (allNames.charCodeAt(start) !== first && allNames.charCodeAt(end - 1) !== last) continue;
+      if (isOneTypoApart(typed, allNames.slice(start, end))) offer(position, RANK.nameTypo);
     }
   }
 

@@ -1,6 +1,6 @@
 import { isOneTypoApart } from '@/rules/search-text';
 
-const MIN_TYPO_LENGTH = 4;
+export const MIN_TYPO_LENGTH = 4;
 const NONE = -1;
 
 function fileUnder(shelves: Map<number, string[]>, key: number, term: string): void {
