@@ -1,4 +1,4 @@
-import type { Server as HttpServer } from 'node:http';
+import type { IncomingMessage, Server as HttpServer } from 'node:http';
 import type { Socket } from 'socket.io';
 import type { z } from 'zod';
 import { authenticate, callerOfSession, type Caller } from '@/server/accounts/authenticate';
@@ -66,7 +66,11 @@ export function attachSockets(httpServer: HttpServer, context: ServerContext): C
   const { io } = context.realtime;
   io.attach(httpServer);
   // As Socket.IO's tuning guide advises: nothing reads the opening request, and each socket would keep it.
-  io.engine.on('connection', (transport: { request: unknown }) => (transport.request = null));
+  io.engine.on('connection', (transport: { request: IncomingMessage | null }) => {
+    // The upgrade's response still points at the request, so its headers are let go too.
+    Object.assign(transport.request ?? {}, { headers: {}, rawHeaders: [] });
+    transport.request = null;
+  });
   io.use((socket, next) => {
     authenticate(context, socket.handshake.auth.token).then(
       (caller) => {
