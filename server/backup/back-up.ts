@@ -19,6 +19,8 @@ const LEFT_OUT = /^downloads\/|\.part$/;
 async function snapshot(db: Db, file: string): Promise<void> {
   if (!isPostgres(db)) return void (await sql`vacuum into ${file}`.execute(db));
   await withSqliteFile(file, async (copy) => {
+    // Keys arrive in no order, so each row touches another page of every index.
+    await sql`pragma cache_size = -256000`.execute(copy);
     await migrate(copy);
     const tables = await tablesInOrder(copy);
     const oneInstant = db.transaction().setIsolationLevel('repeatable read');

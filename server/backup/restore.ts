@@ -3,12 +3,13 @@ import { mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { sql } from 'kysely';
 import type { ServerContext } from '@/server/context';
-import { withSqliteFile } from '@/server/db/connect';
+import { sqliteFileOf, withSqliteFile } from '@/server/db/connect';
 import { migrate } from '@/server/db/migrate';
 import type { Db } from '@/server/db/schema';
 import { writeFact } from '@/server/db/server-facts';
 import { RefusalError } from '@/types/refusal';
 import { DATABASE_ENTRY, MEDIA_ENTRIES, readArchive } from './archive';
+import { copyPages } from './copy-pages';
 import { copyTables, tablesInOrder } from './copy-tables';
 import { RESTORE_FACT } from './watch-restores';
 
@@ -34,7 +35,8 @@ export async function restore(
   const workFolder = await mkdtemp(join(config.MEDIA_DIR, '.restore-'));
   try {
     const mediaNames = (await readArchive(file, workFolder)).filter((name) => name !== DATABASE_ENTRY);
-    await withSqliteFile(join(workFolder, DATABASE_ENTRY), async (saved) => {
+    const savedFile = join(workFolder, DATABASE_ENTRY);
+    await withSqliteFile(savedFile, async (saved) => {
       await migrate(saved);
       await writeFact(saved, RESTORE_FACT, randomUUID());
       for (const name of mediaNames) {
@@ -42,9 +44,10 @@ export async function restore(
         await mkdir(dirname(path), { recursive: true });
         await rename(join(workFolder, name), path);
       }
+      if (!config.DATABASE_URL) return copyPages(savedFile, sqliteFileOf(config));
       await copyTables(saved, db, await tablesInOrder(saved));
+      await sql`analyze`.execute(db);
     });
-    if (config.DATABASE_URL) await sql`analyze`.execute(db);
     return `Restored the database and ${mediaNames.length} media files from ${file}.`;
   } finally {
     await rm(workFolder, { recursive: true, force: true });

@@ -1,8 +1,12 @@
 import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { setTimeout as pause } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import { DATABASE_ENTRY } from '@/server/backup/archive';
+import { copyPages } from '@/server/backup/copy-pages';
+import { sqliteFileOf } from '@/server/db/connect';
 import { clientFor, signUp } from '../support/client';
 import { addPlayableTitle } from '../support/playable-title';
 import { runAdmin, spawnServer } from '../support/program';
@@ -94,6 +98,21 @@ describe('backup and restore', () => {
       .poll(() => clientFor(running.url, viewer.accessToken).get('/me'))
       .toMatchObject({ id: viewer.id });
     expect((await local.call('GET', '/me')).status).toBe(401);
+  });
+
+  it('waits for a write that holds the SQLite database, and then restores', async () => {
+    const settings = { ...(await freshSettings()), DATABASE_URL: '' };
+    const target = await startTestServer(settings);
+    onTestFinished(() => target.close());
+    const saved = scratchDir();
+    execFileSync('tar', ['-xf', file, '-C', saved]);
+    let copying;
+    await target.db.transaction().execute(async () => {
+      copying = copyPages(join(saved, DATABASE_ENTRY), sqliteFileOf(target.context.config));
+      expect(await Promise.race([copying, pause(200, 'waiting')])).toBe('waiting');
+    });
+    await copying;
+    expect((await rowsOf(target.db))['users']).toEqual(rowsAtBackup.users);
   });
 
   it('refuses a cut, altered or foreign file and changes nothing', async () => {
