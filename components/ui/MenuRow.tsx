@@ -34,11 +34,13 @@ export default function MenuRow({
   trailing,
 }: MenuRowProps): ReactNode {
   const palette = usePalette();
+  // A long username has nowhere to wrap.
+  const isOneWord = /^\w+$/.test(title);
   const content = (
     <>
       {icon ? <Icon name={icon} size={24} tone={destructive ? 'danger' : 'accent'} /> : leading}
       <View style={styles.text}>
-        <Label size="control" bold tone={destructive ? 'danger' : 'text'} numberOfLines={3}>
+        <Label size="control" bold tone={destructive ? 'danger' : 'text'} numberOfLines={isOneWord ? 1 : 3}>
           {title}
         </Label>
         {detail !== undefined && <Label tone="muted">{detail}</Label>}
