@@ -14,7 +14,6 @@ function RunningLayer(): ReactNode {
   useAccountSync();
   useCommunitySync();
   useChatSync();
-  useDownloadRunner();
   useProgressSync();
   useReelSync();
   usePartyNews();
@@ -29,6 +28,7 @@ function RunningLayer(): ReactNode {
 
 /** What runs, and what floats above every page, for as long as an account is signed in. */
 export default function SignedInLayer(): ReactNode {
-  // The first page is drawn first.
+  // Pages show the downloads and their settings. The rest can wait until the first page is drawn.
+  useDownloadRunner();
   return useDeferredValue(true, false) && <RunningLayer />;
 }

@@ -140,6 +140,7 @@ test('"Keep the next episode ready" swaps a finished download, and fetches a new
   const setting = page.getByRole('switch', { name: 'Keep the next episode ready' });
   expect(await setting.isChecked()).toBe(false);
   await setting.click();
+  await expect.poll(() => setting.isChecked()).toBe(true);
   await page.goto('/downloads');
   await play(page, row(1));
   await seekToEnd(page);
