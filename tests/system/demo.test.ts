@@ -1,10 +1,31 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
-import { expect, it } from 'vitest';
+import { beforeAll, expect, it, vi } from 'vitest';
 import { cuesAt, parseCues } from '@/rules/cues';
+import { readConfig } from '@/server/config';
+import { openContext } from '@/server/context';
+import { isDemoSettled } from '@/server/demo/add-demo-once';
+import { spawnServer } from '../support/program';
+import { scratchDir } from '../support/scratch';
 import { useServer } from '../support/server';
 import { tracksAt } from '../support/video';
 
-const server = useServer({ DEMO: '1' });
+const settings = { DATA_DIR: scratchDir(), DATABASE_URL: '', PORT: '0', DEMO: '1' };
+
+// The built program makes the demo, in a second process, after a first start that is killed.
+beforeAll(async () => {
+  const killed = spawn(process.execPath, ['dist/server/main.mjs'], { env: { ...process.env, ...settings } });
+  const hasCover = () => readdirSync(settings.DATA_DIR, { recursive: true }).join().includes('.webp');
+  await vi.waitUntil(hasCover, { timeout: 60_000 }).finally(() => killed.kill('SIGKILL'));
+  // Its output closes only once the second process, which shares it, has ended too.
+  await once(killed, 'close');
+  const context = await openContext(readConfig(settings), []);
+  expect(await isDemoSettled(context)).toBe(false);
+  await context.close();
+  await (await spawnServer(settings)).stop();
+});
+const server = useServer({ ...settings, DEMO: '0' });
 
 it('starts with a few reels of its own in the feed', async () => {
   const { items } = await (await server.signUp()).get('/reels');
