@@ -1,5 +1,5 @@
 import { sql, type Kysely } from 'kysely';
-import { isPostgres, precompiledForRows } from '@/server/db/portable';
+import { isPostgres } from '@/server/db/portable';
 import type { Db } from '@/server/db/schema';
 
 type Row = Record<string, unknown>;
@@ -49,15 +49,7 @@ export async function copyTables(source: Db, target: Db, tables: string[]): Prom
     if (isPostgres(target)) await sql`truncate ${sql.join(tables.map(sql.table))}`.execute(trx);
     else for (const table of [...tables].reverse()) await trx.deleteFrom(table).execute();
     for (const table of tables) {
-      let insert: ReturnType<typeof precompiledForRows> | undefined;
-      for await (const rows of batchesOf(source, table)) {
-        const blank = Object.fromEntries(Object.keys(rows[0]!).map((column) => [column, '']));
-        insert ??= precompiledForRows(
-          (count) => trx.insertInto(table).values(Array(count).fill(blank)),
-          ROWS_AT_ONCE,
-        );
-        await insert(trx as unknown as Db, rows.map(Object.values));
-      }
+      for await (const rows of batchesOf(source, table)) await trx.insertInto(table).values(rows).execute();
     }
   });
 }

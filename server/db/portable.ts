@@ -38,15 +38,16 @@ export function precompiled<Row>(query: Compilable<Row>): (db: Db, ...values: un
   return async (db, ...parameters) => (await db.executeQuery<Row>({ ...compiled, parameters })).rows;
 }
 
+const PRECOMPILED_ROWS = 25;
+
 /** Like `precompiled`, for a statement over a list of rows. It is compiled once for each number of them. */
 export function precompiledForRows<Row>(
   queryFor: (rowCount: number) => Compilable<Row>,
-  rowsAtOnce = 25,
 ): (db: Db, rows: unknown[][]) => Promise<Row[]> {
   const byRowCount: ReturnType<typeof precompiled<Row>>[] = [];
   return async (db, rows) => {
     const found: Row[] = [];
-    for (const chunk of inChunks(rows, rowsAtOnce)) {
+    for (const chunk of inChunks(rows, PRECOMPILED_ROWS)) {
       const run = (byRowCount[chunk.length] ??= precompiled(queryFor(chunk.length)));
       found.push(...(await run(db, ...([] as unknown[]).concat(...chunk))));
     }
