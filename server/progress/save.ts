@@ -16,7 +16,7 @@ import { notFound, RefusalError } from '@/types/refusal';
 import { applyPositions } from './apply-positions';
 import { rebuildBookmark } from './continue-watching';
 import { commitFor, commitStep } from './group-commit';
-import { loadTitlePlaces, requirePlace, storePlaces } from './places';
+import { loadTitlePlaces, requirePlace, storePlaces, type Place } from './places';
 
 /** A future stamp is lowered to now, or it would block every other device until then. */
 export function boundedStamp(context: ServerContext, stamp: string): string {
@@ -64,18 +64,19 @@ export async function markWatched(
     const places = (await loadTitlePlaces(trx, userId, titleId)).filter(({ episodeNumber }) =>
       mark.andEarlier ? episodeNumber <= target.episodeNumber : episodeNumber === target.episodeNumber,
     );
-    const outcome = { marked: [] as Progress[], moved: false };
+    const changed: Place[] = [];
+    let moved = false;
     for (const before of places) {
       const progress = applyMark(before.progress, mark);
-      await storePlaces(context, trx, [{ ...before, progress }]);
-      outcome.marked.push(progress);
+      changed.push({ ...before, progress });
       if (!mark.watched) continue;
       const started = await moveOnStart(context, trx, before, Date.parse(mark.updatedAt));
       const ended = before === places.at(-1) && (await moveOnCompletion(trx, before, progress));
-      outcome.moved ||= started || ended;
+      moved ||= started || ended;
     }
+    await storePlaces(context, trx, changed);
     await rebuildBookmark(context, trx, userId, titleId);
-    return outcome;
+    return { marked: changed.map(({ progress }) => progress), moved };
   });
   const last = marked.at(-1);
   if (last) context.realtime.toUsers(userId, progressChanged, last);
