@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { useBrowser } from '@/tests/support/browser';
+import { untilConnected } from '@/tests/support/chat-page';
 import { button } from '@/tests/support/entry';
 import { addEpisode, addTitle } from '@/tests/support/rows';
 import { useServer } from '@/tests/support/server';
@@ -72,9 +73,7 @@ test("a device's own playback changes Home's list, though the server sends it no
   const { user, title, episode, save } = await newViewer();
   await save(807);
   const page = await open({ user });
-  await expect
-    .poll(() => server.context.realtime.io.sockets.adapter.rooms.has(`user:${user.id}`), PATIENT)
-    .toBe(true);
+  await untilConnected(server, user);
   const saving = page.waitForRequest((request) => request.url().includes(`${episode.id}?socketId=`));
   await button(page, `Play ${title.name}, episode 3`).click();
   await saving;
