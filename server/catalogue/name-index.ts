@@ -83,7 +83,11 @@ export class NameIndex {
   private matchText(typed: string, offer: Offer): void {
     let position = 0;
     // A name's first match is its best.
-    for (let at = this.allNames.indexOf(typed); at >= 0; at = this.allNames.indexOf(typed, this.starts[position + 1])) {
+    for (
+      let at = this.allNames.indexOf(typed);
+      at >= 0;
+      at = this.allNames.indexOf(typed, this.starts[position + 1])
+    ) {
       while (this.starts[position + 1]! <= at) position++;
       if (at > this.starts[position]!) offer(position, RANK.inside);
       else offer(position, this.lengthOf(position) === typed.length ? RANK.wholeName : RANK.start);
@@ -97,7 +101,8 @@ export class NameIndex {
     for (let position = 0; position < this.owners.length; position++) {
       const start = starts[position]!;
       const end = starts[position + 1]! - 1;
-      if (Math.abs(end - start - typed.length) > 1 || Math.max(end - start, typed.length) < MIN_TYPO_LENGTH) continue;
+      if (Math.abs(end - start - typed.length) > 1 || Math.max(end - start, typed.length) < MIN_TYPO_LENGTH)
+        continue;
       if (allNames.charCodeAt(start) !== first && allNames.charCodeAt(end - 1) !== last) continue;
       if (isOneTypoApart(typed, allNames.slice(start, end))) offer(position, RANK.nameTypo);
     }
